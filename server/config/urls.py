@@ -1,0 +1,9 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("flipcrate.api.urls")),
+    path("", include("flipcrate.accounts.urls")),
+    path("", include("flipcrate.sync.urls")),
+]
+
+handler404 = "flipcrate.api.errors.handle_not_found"

@@ -1,0 +1,17 @@
+from dev.demo.places import seed_places
+from dev.logins import DEMO_TIME_ZONE, OWNER_EMAIL
+from flipcrate.accounts.models import User
+from flipcrate.teams.models import Plan, PlanPeriod
+from flipcrate.teams.services import create_team
+
+
+def seed_demo_team() -> None:
+    if User.objects.filter(email=OWNER_EMAIL).exists():
+        return
+    owner = User.objects.create(email=OWNER_EMAIL, display_name="Jordan Reyes")
+    team = create_team(owner=owner, time_zone=DEMO_TIME_ZONE)
+    team.plan = Plan.PRO
+    team.plan_period = PlanPeriod.YEAR
+    team.save(update_fields=["plan", "plan_period"])
+
+    seed_places(team=team)

@@ -1,0 +1,17 @@
+"""Development settings: production settings over plain HTTP, with the stand-ins."""
+
+import dev.environment  # noqa: F401
+from config.settings import *  # noqa: F403
+from config.settings import INSTALLED_APPS, MIDDLEWARE
+
+DEBUG = True
+SECURE_SSL_REDIRECT = False
+ROOT_URLCONF = "dev.urls"
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+
+# The preview is served from another loopback port.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost):\d+$"]
+CORS_ALLOW_HEADERS = ["authorization", "content-type", "x-team-id"]
+
+EMAIL_BACKEND = "dev.outbox.RecordingEmailBackend"

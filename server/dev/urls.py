@@ -1,0 +1,15 @@
+from django.urls import include, path
+
+from config.urls import handler404
+from dev.logins import LoginView
+from dev.mail.delivery import deliver_posted_email
+from dev.outbox import list_sent_emails
+
+__all__ = ["handler404", "urlpatterns"]
+
+urlpatterns = [
+    path("", include("config.urls")),
+    path("dev/login", LoginView.as_view()),
+    path("dev/mailboxes/<str:address>/emails", deliver_posted_email),
+    path("dev/sent-emails", list_sent_emails),
+]

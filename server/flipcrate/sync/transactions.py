@@ -1,0 +1,60 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from django.db import transaction
+
+from flipcrate.sync.broadcast import notify_team
+from flipcrate.sync.change_set import ChangeSet, current_change_set
+from flipcrate.sync.models import Change
+from flipcrate.teams.models import Team
+
+
+@contextmanager
+def lock_team(team_id: UUID) -> Iterator[None]:
+    """Open a write transaction on one team's rows. A nested call joins the open one.
+
+    The row lock makes version order equal commit order. It also blocks the team's other writers,
+    so read the rows to change inside the block, and do no network I/O or parsing there.
+    """
+    open_change_set = current_change_set.get()
+    if open_change_set is not None:
+        if open_change_set.team_id != team_id:
+            raise RuntimeError(
+                f"Cannot lock team_id={team_id} while team_id={open_change_set.team_id} is locked"
+            )
+        yield
+        return
+
+    change_set = ChangeSet(team_id=team_id)
+    token = current_change_set.set(change_set)
+    try:
+        with transaction.atomic():
+            team = Team.objects.select_for_update(no_key=True).get(id=team_id)
+            yield
+            write_change_log(change_set=change_set, last_version=team.sync_version)
+    finally:
+        current_change_set.reset(token)
+
+
+def write_change_log(*, change_set: ChangeSet, last_version: int) -> None:
+    """Give each row of `change_set` its own version after `last_version`."""
+    if not change_set.row_keys:
+        return
+    team_id = change_set.team_id
+    next_version = last_version + len(change_set.row_keys)
+    team_exists = Team.objects.filter(id=team_id).update(sync_version=next_version)
+    if not team_exists:
+        return
+    changes = [
+        Change(team_id=team_id, model_label=model_label, row_id=row_id, version=version)
+        for version, (model_label, row_id) in enumerate(change_set.row_keys, last_version + 1)
+    ]
+    Change.objects.bulk_create(
+        changes,
+        batch_size=5000,
+        update_conflicts=True,
+        unique_fields=["team", "model_label", "row_id"],
+        update_fields=["version"],
+    )
+    notify_team(team_id)

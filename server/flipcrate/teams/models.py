@@ -1,0 +1,69 @@
+from datetime import date, datetime
+from uuid import uuid4
+from zoneinfo import ZoneInfo
+
+from django.db import models
+from django.utils import timezone
+
+from flipcrate.accounts.models import User
+from flipcrate.sync.models import SyncedModel
+
+
+class Plan(models.TextChoices):
+    FREE = "free"
+    BASIC = "basic"
+    PRO = "pro"
+    BUSINESS = "business"
+
+
+class PlanPeriod(models.TextChoices):
+    MONTH = "month"
+    YEAR = "year"
+
+
+class Role(models.TextChoices):
+    OWNER = "owner"
+    HELPER = "helper"
+    PACKER = "packer"
+
+
+ALL_ROLES = (Role.OWNER, Role.HELPER, Role.PACKER)
+# The roles that see orders, inventory and amounts.
+MANAGER_ROLES = (Role.OWNER, Role.HELPER)
+
+
+class MemberStatus(models.TextChoices):
+    INVITED = "invited"
+    ACTIVE = "active"
+    REMOVED = "removed"
+
+
+class Team(models.Model):
+    """Save with `update_fields`: a full save would write back a stale `sync_version`."""
+
+    id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
+    owner = models.ForeignKey(User, on_delete=models.PROTECT, related_name="owned_teams")
+    name = models.CharField(max_length=100)
+    plan = models.CharField(max_length=20, choices=Plan, default=Plan.FREE)
+    plan_period = models.CharField(max_length=20, choices=PlanPeriod, default=PlanPeriod.MONTH)
+    plan_expires_at = models.DateTimeField(null=True, blank=True)
+    currency = models.CharField(max_length=3, default="USD")
+    time_zone = models.CharField(max_length=64)
+    sync_version = models.BigIntegerField(default=0)
+    sync_epoch = models.UUIDField(default=uuid4)
+
+    def get_local_date(self, instant: datetime) -> date:
+        return timezone.localdate(instant, ZoneInfo(self.time_zone))
+
+
+class Member(SyncedModel):
+    user = models.ForeignKey(User, null=True, blank=True, on_delete=models.CASCADE)
+    role = models.CharField(max_length=20, choices=Role)
+    invited_email = models.EmailField()
+    status = models.CharField(max_length=20, choices=MemberStatus)
+
+    class Meta:
+        default_related_name = "members"
+        constraints = [
+            models.UniqueConstraint(fields=["team", "invited_email"], name="unique_member_email")
+        ]

@@ -1,0 +1,29 @@
+import pytest
+
+from flipcrate.teams.models import Role
+from tests.factories.teams import MemberFactory, TeamFactory
+
+
+@pytest.fixture
+def team(db):
+    return TeamFactory()
+
+
+@pytest.fixture
+def owner(team):
+    return team.members.get(role=Role.OWNER)
+
+
+@pytest.fixture
+def helper(team):
+    return MemberFactory(team=team, role=Role.HELPER)
+
+
+@pytest.fixture
+def packer(team):
+    return MemberFactory(team=team, role=Role.PACKER)
+
+
+@pytest.fixture
+def other_team(db):
+    return TeamFactory()

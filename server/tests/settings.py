@@ -1,0 +1,11 @@
+"""Production settings over plain HTTP, with in-process queues. Tests hand in their own backends."""
+
+import dev.environment  # noqa: F401
+from config.settings import *  # noqa: F403
+from config.settings import INSTALLED_APPS
+
+SECURE_SSL_REDIRECT = False
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True
