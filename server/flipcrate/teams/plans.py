@@ -1,4 +1,4 @@
-"""What each plan allows. Call the checks inside `lock_team`, so that they hold under concurrency."""
+"""What each plan allows. Call the checks inside `lock_team`, so that they are race-free."""
 
 import math
 from dataclasses import dataclass
