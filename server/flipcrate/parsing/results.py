@@ -43,6 +43,10 @@ class ParsedHeaders:
     recipient: str = ""
     subject: str = ""
     sent_at: datetime | None = None
+    sender_name: str = ""
+    reply_to: str = ""
+    # True for a sign-in code, invitation or alert copy that Flipcrate itself sent.
+    is_notification: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -1,0 +1,79 @@
+"""What differs between retailers. See docs/adding-a-retailer.md."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class Retailer:
+    name: str
+    # Registered domains of the sender addresses; subdomains are implied.
+    domains: tuple[str, ...]
+    # Finds an order number that no label introduces.
+    order_number_pattern: str = ""
+
+
+AMAZON_DOMAINS = ("amazon.com", "amazon.ca", "amazon.co.uk", "amazon.com.au", "amazon.de")
+
+RETAILERS = (
+    Retailer("Academy Sports + Outdoors", ("academy.com",)),
+    Retailer("adidas", ("adidas.com",), r"AD\d{9}"),
+    Retailer("AliExpress", ("aliexpress.com",)),
+    Retailer("Amazon", AMAZON_DOMAINS, r"\d{3}-\d{7}-\d{7}"),
+    Retailer("Anthropologie", ("anthropologie.com",)),
+    Retailer("Apple", ("apple.com",), r"W\d{9,10}"),
+    Retailer("ASOS", ("asos.com",)),
+    Retailer("B&H", ("bhphotovideo.com", "bhphoto.com")),
+    Retailer("Barnes & Noble", ("barnesandnoble.com", "bn.com")),
+    Retailer("Best Buy", ("bestbuy.com", "bestbuy.ca"), r"BBY\d\d-\d{12}"),
+    Retailer("BJ's", ("bjs.com",)),
+    Retailer("Bloomingdale's", ("bloomingdales.com",)),
+    Retailer("BoxLunch", ("boxlunch.com",)),
+    Retailer("Champs Sports", ("champssports.com",), r"P\d{19}"),
+    Retailer("Costco", ("costco.com", "costco.ca")),
+    Retailer("DICK'S Sporting Goods", ("dickssportinggoods.com", "dcsg.com")),
+    Retailer("Disney Store", ("disneystore.com", "shopdisney.com")),
+    Retailer("DTLR", ("dtlr.com",)),
+    Retailer("eBay", ("ebay.com", "ebay.ca", "ebay.co.uk"), r"\d\d-\d{5}-\d{5}"),
+    Retailer("END.", ("endclothing.com",)),
+    Retailer("Etsy", ("etsy.com",)),
+    Retailer("Fanatics", ("fanatics.com",)),
+    Retailer("Finish Line", ("finishline.com",)),
+    Retailer("Foot Locker", ("footlocker.com",), r"P\d{19}"),
+    Retailer("Funko", ("funko.com",)),
+    Retailer("GameStop", ("gamestop.com",), r"11000000\d{8}"),
+    Retailer("GOAT", ("goat.com",)),
+    Retailer("Hasbro Pulse", ("hasbropulse.com",)),
+    Retailer("Hibbett", ("hibbett.com",)),
+    Retailer("Hot Topic", ("hottopic.com",)),
+    Retailer("JD Sports", ("jdsports.com", "jdsports.co.uk")),
+    Retailer("Kids Foot Locker", ("kidsfootlocker.com",), r"P\d{19}"),
+    Retailer("Kohl's", ("kohls.com",)),
+    Retailer("LEGO", ("lego.com",)),
+    Retailer("Lowe's", ("lowes.com",)),
+    Retailer("Macy's", ("macys.com",)),
+    Retailer("Mattel", ("mattel.com",)),
+    Retailer("Micro Center", ("microcenter.com",)),
+    Retailer("New Balance", ("newbalance.com",)),
+    Retailer("Newegg", ("newegg.com",)),
+    Retailer("Nike", ("nike.com",), r"C\d{11}"),
+    Retailer("Nintendo", ("nintendo.com", "nintendo.net")),
+    Retailer("Nordstrom", ("nordstrom.com",)),
+    Retailer("Nordstrom Rack", ("nordstromrack.com",)),
+    Retailer("On", ("on.com", "on-running.com")),
+    Retailer("Pokémon Center", ("pokemoncenter.com", "pokemon.com"), r"P\d{10}"),
+    Retailer("Sam's Club", ("samsclub.com",)),
+    Retailer("Sephora", ("sephora.com",)),
+    Retailer("Shoe Palace", ("shoepalace.com",)),
+    Retailer("SNIPES", ("snipesusa.com",)),
+    Retailer("StockX", ("stockx.com",)),
+    Retailer("Target", ("target.com",)),
+    Retailer("TCGplayer", ("tcgplayer.com",)),
+    Retailer("The Home Depot", ("homedepot.com",)),
+    Retailer("Topps", ("topps.com",)),
+    Retailer("Ulta Beauty", ("ulta.com",)),
+    Retailer("Urban Outfitters", ("urbanoutfitters.com",)),
+    Retailer("Walmart", ("walmart.com", "walmart.ca"), r"2\d{6}-\d{8}"),
+    Retailer("Woot", ("woot.com",)),
+    Retailer("WSS", ("shopwss.com",)),
+    Retailer("Zumiez", ("zumiez.com",)),
+)
