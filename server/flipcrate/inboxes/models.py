@@ -1,12 +1,17 @@
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import msgspec
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.utils import timezone
 from django.utils.functional import cached_property
 
 from flipcrate.parsing.results import EmailKind, ParsedEmail
 from flipcrate.sync.models import SyncedModel
 from flipcrate.teams.models import Team
+
+FIRST_SCAN_PERIOD = timedelta(days=90)
 
 
 class Provider(models.TextChoices):
@@ -24,12 +29,26 @@ class InboxStatus(models.TextChoices):
     REVOKED = "revoked"
 
 
+SCANNABLE_STATUSES = (InboxStatus.CONNECTING, InboxStatus.ACTIVE, InboxStatus.ERROR)
+
+
 class ReviewState(models.TextChoices):
     # The email counts toward its orders and packages.
     ACCEPTED = "accepted"
     # Its sender is unverified, so it waits in Review and changes nothing.
     HELD = "held"
     DISMISSED = "dismissed"
+
+
+# Selects the source emails that create an order or add to one.
+ORDER_EMAIL_FILTER = models.Q(
+    review_state=ReviewState.ACCEPTED.value,
+    parsed_kind__in=[EmailKind.ORDER.value, EmailKind.SHIPPING.value, EmailKind.CANCEL.value],
+)
+
+
+def get_first_scan_start() -> datetime:
+    return timezone.now() - FIRST_SCAN_PERIOD
 
 
 class Credential(models.Model):
@@ -44,6 +63,7 @@ class Inbox(SyncedModel):
     """A linked mailbox. Mail received before `created_at` raises no alert."""
 
     provider = models.CharField(max_length=20, choices=Provider)
+    # An email address, or an IMAP user name.
     address = models.CharField(max_length=254)
     imap_host = models.CharField(max_length=253, blank=True)
     imap_port = models.PositiveIntegerField(null=True, blank=True)
@@ -51,13 +71,51 @@ class Inbox(SyncedModel):
     status = models.CharField(max_length=20, choices=InboxStatus, default=InboxStatus.CONNECTING)
     last_scan_at = models.DateTimeField(null=True, blank=True)
     last_error = models.TextField(blank=True)
+    # The mailbox's cursor for new mail. Empty until the first scan connects.
     cursor = models.TextField(blank=True)
+    scanned_since = models.DateTimeField(default=get_first_scan_start)
+    # True from a user's request until all its mail is read. Automatic scans leave it alone.
+    is_scanning = models.BooleanField(default=False)
+    scan_read_count = models.PositiveIntegerField(default=0)
+    scan_total_count = models.PositiveIntegerField(default=0)
+    is_paused_by_plan = models.BooleanField(default=False)
 
     class Meta:
         default_related_name = "inboxes"
         constraints = [
-            models.UniqueConstraint(fields=["team", "address"], name="unique_inbox_address")
+            models.UniqueConstraint(
+                fields=["team", "address", "imap_host"], name="unique_inbox_address"
+            )
         ]
+
+
+class ScanState(models.Model):
+    """When an inbox is scanned next, and by which worker. It never syncs."""
+
+    inbox = models.OneToOneField(
+        Inbox, primary_key=True, on_delete=models.CASCADE, related_name="scan_state"
+    )
+    # Stays in the past until a scan ends, so the scheduler repeats a lost or killed one.
+    next_scan_at = models.DateTimeField(default=timezone.now, db_index=True)
+    # Cleared just before new mail is read, so a request during a scan causes another pass.
+    is_requested = models.BooleanField(default=False)
+    failure_count = models.PositiveIntegerField(default=0)
+    lease_token = models.UUIDField(null=True)
+    lease_expires_at = models.DateTimeField(null=True)
+    # The parser version and the learned senders with which past mail was read or queued.
+    parser_version = models.PositiveIntegerField(default=0)
+    learned_senders = ArrayField(models.TextField(), default=list)
+
+
+class Backfill(models.Model):
+    """Past mail that an inbox has yet to read. The row is deleted once it is read."""
+
+    inbox = models.ForeignKey(Inbox, on_delete=models.CASCADE, related_name="backfills")
+    since = models.DateTimeField()
+    before = models.DateTimeField(null=True)
+    # Empty selects every sender.
+    senders = ArrayField(models.TextField(), default=list)
+    cursor = models.TextField(blank=True)
 
 
 class SourceEmail(SyncedModel):
@@ -83,6 +141,11 @@ class SourceEmail(SyncedModel):
         default_related_name = "source_emails"
         constraints = [
             models.UniqueConstraint(fields=["inbox", "message_id"], name="unique_inbox_message")
+        ]
+        indexes = [
+            models.Index(
+                fields=["team", "sender"], condition=ORDER_EMAIL_FILTER, name="order_email_sender"
+            )
         ]
 
     @cached_property
