@@ -38,6 +38,7 @@ INSTALLED_APPS = [
     "flipcrate.inboxes",
     "flipcrate.inventory",
     "flipcrate.labels",
+    "flipcrate.oauth",
     "flipcrate.orders",
     "flipcrate.packages",
     "flipcrate.places",
@@ -53,6 +54,8 @@ MIDDLEWARE = [
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
+
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
 LOGGING: dict[str, Any] = {
     "version": 1,
@@ -101,6 +104,10 @@ CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "delete-expired-consent-flows": {
+        "task": "flipcrate.oauth.tasks.delete_expired_flows",
+        "schedule": timedelta(hours=1),
+    },
     "delete-expired-credentials": {
         "task": "flipcrate.accounts.tasks.delete_expired_credentials",
         "schedule": timedelta(days=1),
@@ -155,6 +162,10 @@ GOOGLE_CLIENT_ID = env.str("GOOGLE_CLIENT_ID", default="")
 GOOGLE_CLIENT_SECRET = env.str("GOOGLE_CLIENT_SECRET", default="")
 MICROSOFT_CLIENT_ID = env.str("MICROSOFT_CLIENT_ID", default="")
 MICROSOFT_CLIENT_SECRET = env.str("MICROSOFT_CLIENT_SECRET", default="")
+GMAIL_QUOTA_UNITS_PER_MINUTE = env.int("GMAIL_QUOTA_UNITS_PER_MINUTE", default=6000)
+OAUTH_HTTP_ADAPTER = "flipcrate.oauth.transport.TimeoutAdapter"
+OAUTH_RETURN_URL = "flipcrate://oauth"
+OPEN_CONSENT_FLOWS_PER_IP = 30
 
 # Optional backends: the dotted path of a class, or empty.
 TRACKING_BACKEND = env.str("TRACKING_BACKEND", default="")

@@ -15,3 +15,9 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost):\d+$"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "x-team-id"]
 
 EMAIL_BACKEND = "dev.outbox.RecordingEmailBackend"
+
+OAUTH_HTTP_ADAPTER = "dev.oauth.adapter.FakeProviderAdapter"
+OAUTH_RETURN_URL = "/dev/oauth/return"
+MIDDLEWARE.append("dev.oauth.consent.FakeConsentMiddleware")
+# The consent popup answers the preview through `window.opener`.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None

@@ -11,5 +11,6 @@ urlpatterns = [
     path("", include("config.urls")),
     path("dev/login", LoginView.as_view()),
     path("dev/mailboxes/<str:address>/emails", deliver_posted_email),
+    path("dev/oauth/", include("dev.oauth.urls")),
     path("dev/sent-emails", list_sent_emails),
 ]

@@ -9,3 +9,4 @@ INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
+OAUTH_HTTP_ADAPTER = "dev.oauth.adapter.FakeProviderAdapter"

@@ -1,4 +1,5 @@
+from dev.models.fake_grant import FakeGrant
 from dev.models.fake_message import FakeMessage
 from dev.models.sent_email import SentEmail
 
-__all__ = ["FakeMessage", "SentEmail"]
+__all__ = ["FakeGrant", "FakeMessage", "SentEmail"]
