@@ -157,6 +157,15 @@ SIGN_IN_CODES_PER_IP_PER_HOUR = 30
 CREDENTIAL_KEYS = env.list("CREDENTIAL_KEYS")
 IMAP_ALLOWED_HOSTS = env.list("IMAP_ALLOWED_HOSTS", default=[])
 IMAP_CA_FILE = env.str("IMAP_CA_FILE", default="")
+IMAP_CONNECT_TIMEOUT_SECONDS = 8
+IMAP_READ_TIMEOUT_SECONDS = 60
+
+# The dotted paths of callables that take a MailboxAccount and return a Mailbox.
+MAILBOX_BACKENDS = {
+    "gmail": "flipcrate.inboxes.mailboxes.gmail.GmailMailbox",
+    "imap": "flipcrate.inboxes.mailboxes.imap.mailbox.ImapMailbox",
+    "outlook": "flipcrate.inboxes.mailboxes.outlook.OutlookMailbox",
+}
 
 GOOGLE_CLIENT_ID = env.str("GOOGLE_CLIENT_ID", default="")
 GOOGLE_CLIENT_SECRET = env.str("GOOGLE_CLIENT_SECRET", default="")

@@ -2,7 +2,7 @@
 
 import dev.environment  # noqa: F401
 from config.settings import *  # noqa: F403
-from config.settings import INSTALLED_APPS, MIDDLEWARE
+from config.settings import INSTALLED_APPS, MAILBOX_BACKENDS, MIDDLEWARE
 
 DEBUG = True
 SECURE_SSL_REDIRECT = False
@@ -15,6 +15,7 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost):\d+$"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "x-team-id"]
 
 EMAIL_BACKEND = "dev.outbox.RecordingEmailBackend"
+MAILBOX_BACKENDS["imap"] = "dev.mail.mailbox.open_imap_mailbox"
 
 OAUTH_HTTP_ADAPTER = "dev.oauth.adapter.FakeProviderAdapter"
 OAUTH_RETURN_URL = "/dev/oauth/return"

@@ -3,6 +3,8 @@ import pytest
 from flipcrate.teams.models import Role
 from tests.factories.teams import MemberFactory, TeamFactory
 
+pytest_plugins = ["tests.dovecot"]
+
 
 @pytest.fixture
 def team(db):

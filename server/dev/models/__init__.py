@@ -1,5 +1,6 @@
 from dev.models.fake_grant import FakeGrant
 from dev.models.fake_message import FakeMessage
+from dev.models.mailbox_fault import MailboxFault
 from dev.models.sent_email import SentEmail
 
-__all__ = ["FakeGrant", "FakeMessage", "SentEmail"]
+__all__ = ["FakeGrant", "FakeMessage", "MailboxFault", "SentEmail"]

@@ -2,9 +2,17 @@ import factory
 import msgspec
 from django.utils import timezone
 
-from flipcrate.inboxes.models import Credential, Inbox, InboxStatus, Provider, SourceEmail
+from flipcrate.inboxes.credentials import create_credential
+from flipcrate.inboxes.models import Inbox, InboxStatus, Provider, ScanState, SourceEmail
 from flipcrate.parsing.results import PARSER_VERSION, EmailKind, ParsedEmail
 from tests.factories.base import SyncedFactory
+
+
+class ScanStateFactory(factory.django.DjangoModelFactory):
+    parser_version = PARSER_VERSION
+
+    class Meta:
+        model = ScanState
 
 
 class InboxFactory(SyncedFactory):
@@ -13,7 +21,10 @@ class InboxFactory(SyncedFactory):
     imap_host = "imap.example.com"
     imap_port = 993
     status = InboxStatus.ACTIVE
-    credential_ref = factory.LazyAttribute(lambda inbox: Credential.objects.create(team=inbox.team))
+    credential_ref = factory.LazyAttribute(
+        lambda inbox: create_credential(team=inbox.team, secret="app-password")
+    )
+    scan_state = factory.RelatedFactory(ScanStateFactory, "inbox")
 
     class Meta:
         model = Inbox
