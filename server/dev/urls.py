@@ -1,6 +1,7 @@
 from django.urls import include, path
 
 from config.urls import handler404
+from dev.demo.views import create_demo_team
 from dev.logins import LoginView
 from dev.mail.delivery import deliver_posted_email
 from dev.outbox import list_sent_emails
@@ -9,6 +10,7 @@ __all__ = ["handler404", "urlpatterns"]
 
 urlpatterns = [
     path("", include("config.urls")),
+    path("dev/demo-team", create_demo_team),
     path("dev/login", LoginView.as_view()),
     path("dev/mailboxes/<str:address>/emails", deliver_posted_email),
     path("dev/oauth/", include("dev.oauth.urls")),
