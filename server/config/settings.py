@@ -104,6 +104,11 @@ CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "queue-due-scans": {
+        "task": "flipcrate.inboxes.tasks.queue_due_scans",
+        "schedule": timedelta(minutes=1),
+        "options": {"expires": 60},
+    },
     "delete-expired-consent-flows": {
         "task": "flipcrate.oauth.tasks.delete_expired_flows",
         "schedule": timedelta(hours=1),

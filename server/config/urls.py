@@ -3,6 +3,7 @@ from django.urls import include, path
 urlpatterns = [
     path("", include("flipcrate.api.urls")),
     path("", include("flipcrate.accounts.urls")),
+    path("", include("flipcrate.inboxes.urls")),
     path("", include("flipcrate.sync.urls")),
 ]
 

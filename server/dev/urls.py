@@ -3,7 +3,6 @@ from django.urls import include, path
 from config.urls import handler404
 from dev.demo.views import create_demo_team
 from dev.logins import LoginView
-from dev.mail.delivery import deliver_posted_email
 from dev.outbox import list_sent_emails
 
 __all__ = ["handler404", "urlpatterns"]
@@ -12,7 +11,7 @@ urlpatterns = [
     path("", include("config.urls")),
     path("dev/demo-team", create_demo_team),
     path("dev/login", LoginView.as_view()),
-    path("dev/mailboxes/<str:address>/emails", deliver_posted_email),
+    path("dev/mailboxes/", include("dev.mail.urls")),
     path("dev/oauth/", include("dev.oauth.urls")),
     path("dev/sent-emails", list_sent_emails),
 ]

@@ -14,8 +14,16 @@ CHUNK_BYTES = 64 * 1024
 
 
 def find_free_port():
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        return listener.getsockname()[1]
+    with reserve_closed_port() as port:
+        return port
+
+
+@contextmanager
+def reserve_closed_port():
+    """Yield a port that refuses connections, and that no other process can take meanwhile."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind((LOOPBACK_ADDRESS, 0))
+        yield reserved_socket.getsockname()[1]
 
 
 def is_listening(port):

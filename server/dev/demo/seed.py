@@ -1,3 +1,4 @@
+from dev.demo.inboxes import seed_inboxes
 from dev.demo.places import seed_places
 from dev.logins import DEMO_TIME_ZONE, OWNER_EMAIL
 from flipcrate.accounts.models import User
@@ -15,3 +16,4 @@ def seed_demo_team() -> None:
     team.save(update_fields=["plan", "plan_period"])
 
     seed_places(team=team)
+    seed_inboxes(team=team)

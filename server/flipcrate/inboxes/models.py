@@ -12,6 +12,9 @@ from flipcrate.sync.models import SyncedModel
 from flipcrate.teams.models import Team
 
 FIRST_SCAN_PERIOD = timedelta(days=90)
+# How much earlier than its arrival in the mailbox a message may be dated.
+DELIVERY_MARGIN = timedelta(days=1)
+MAX_MESSAGE_ID_LENGTH = 500
 
 
 class Provider(models.TextChoices):
@@ -88,6 +91,11 @@ class Inbox(SyncedModel):
             )
         ]
 
+    def discard_cursor(self) -> None:
+        """Forget an unusable cursor, and queue the mail since the last scan as a backfill."""
+        self.update_fields(cursor="")
+        self.backfills.create(since=(self.last_scan_at or self.created_at) - DELIVERY_MARGIN)
+
 
 class ScanState(models.Model):
     """When an inbox is scanned next, and by which worker. It never syncs."""
@@ -123,7 +131,7 @@ class SourceEmail(SyncedModel):
 
     # Null once the inbox is removed and its orders are kept.
     inbox = models.ForeignKey(Inbox, null=True, blank=True, on_delete=models.SET_NULL)
-    message_id = models.CharField(max_length=500)
+    message_id = models.CharField(max_length=MAX_MESSAGE_ID_LENGTH)
     received_at = models.DateTimeField()
     sender = models.TextField()
     recipient = models.TextField(blank=True)

@@ -1,0 +1,17 @@
+import signal
+from threading import Event
+from typing import Any
+
+from django.core.management import BaseCommand
+
+from flipcrate.inboxes.watcher import watch_inboxes
+
+
+class Command(BaseCommand):
+    help = "Queue an inbox's scan as soon as mail arrives. Runs until it is stopped."
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        stop_event = Event()
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(signal_number, lambda *_: stop_event.set())
+        watch_inboxes(stop_event)
