@@ -3,7 +3,7 @@ import pytest
 from flipcrate.teams.models import Role
 from tests.factories.teams import MemberFactory, TeamFactory
 
-pytest_plugins = ["tests.dovecot"]
+pytest_plugins = ["tests.dovecot", "tests.oauth.transport"]
 
 
 @pytest.fixture
