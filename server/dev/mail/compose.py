@@ -69,7 +69,8 @@ def list_rows(email: FakeEmail) -> list[list[str]]:
     rows = [[SUBJECTS[email.kind]]]
     if email.order_number:
         rows.append([f"Order #{email.order_number}"])
-    if email.tracking_number:
+    # A tracking number would make any email a shipping email.
+    if email.tracking_number and email.kind != "unknown":
         rows.append([f"{email.carrier} tracking number: {email.tracking_number}"])
     if email.eta:
         rows.append([f"Estimated delivery: {email.eta:%B %d, %Y}"])

@@ -4,7 +4,7 @@ from collections.abc import Collection
 
 from flipcrate.parsing.carriers import get_carrier_by_domain
 from flipcrate.parsing.results import ParsedHeaders
-from flipcrate.parsing.retailers import get_listed_retailer
+from flipcrate.parsing.retailers import is_listed_sender, is_non_store
 from flipcrate.parsing.text import compile_pattern
 
 ORDER_WORDS = compile_pattern(r"""
@@ -12,7 +12,7 @@ ORDER_WORDS = compile_pattern(r"""
     |ship(?:s|ped|ping|ments?)?|d[ie]spatch(?:ed)?|packages?|parcels?|tracking|in transit
     |deliver(?:y|ed)|arriv(?:ed|es|ing)|on (?:its|it's|the|their) way|your way|it's here
     |pick(?:ed)?[ -]?up|ready (?:to collect|for collection)|cancel\w*|refund\w*
-    |no longer available|for shopping|got 'em|you won|your items?)\b
+    |no longer available|for shopping|got 'em|you won|your (?:items?|return))\b
     |\#[a-z]{0,4}\d{4}
 """)
 # Uses of the order words that advertise.
@@ -23,6 +23,9 @@ PROMOTIONAL_PHRASES = compile_pattern(r"""
     |\borders (?:over|of|above|\$)|\b(?:pre-?)?order (?:now|today|by|early)|\bjust arrived
     |\bships free
 """)
+TRANSACTIONAL_ADDRESS = compile_pattern(
+    r"(?<![a-z])(?:order|ship[pm]|tracking|receipt|transaction)"
+)
 MARKETING_WORDS = compile_pattern(r"""
     \d ?% off|[$£€]\d+ off|\bup to [$£€]?\d|\bsave (?:up to|big|on|[$£€]?\d)
     |\b(?:sale|deals?|clearance|coupons?|bogo|new arrivals?|just (?:dropped|in|landed)|last chance
@@ -34,13 +37,14 @@ MARKETING_WORDS = compile_pattern(r"""
 
 def is_candidate(headers: ParsedHeaders, *, learned_senders: Collection[str] = ()) -> bool:
     """`learned_senders` holds the `headers.sender` values that have produced an order."""
-    if headers.is_notification:
+    if headers.is_notification or is_non_store(headers.sender):
         return False
     if mentions_order(headers.subject):
         return True
     is_known_sender = bool(
         headers.sender in learned_senders
-        or get_listed_retailer(headers.sender)
+        or TRANSACTIONAL_ADDRESS.search(headers.sender)
+        or is_listed_sender(headers.sender)
         or get_carrier_by_domain(headers.sender)
     )
     return is_known_sender and not is_marketing(headers.subject)

@@ -6,6 +6,7 @@ from email.errors import HeaderParseError
 from email.header import decode_header, make_header
 from email.message import Message
 from email.parser import BytesHeaderParser
+from email.policy import Compat32
 from email.utils import parsedate_to_datetime
 
 from flipcrate.parsing.results import ParsedHeaders
@@ -24,14 +25,25 @@ HEADER_NAMES = (
     RELAY_HEADER,
     NOTIFICATION_HEADER,
 )
-MAX_HEADER_LENGTH = 998
+MAX_HEADER_LENGTH = 2000
 PRODUCT_NAME = "Flipcrate"
 RELAYED_SENDER = re.compile(r"\bs=([^;\s]+)")
 RELAY_ALIAS = re.compile(r"\bp=([^;\s]+)")
 
 
+class TruncatingPolicy(Compat32):
+    """Bounds each header's length: the standard parameter parser takes quadratic time."""
+
+    def header_source_parse(self, sourcelines: list[str]) -> tuple[str, str]:
+        name, value = super().header_source_parse(sourcelines)
+        return name, value[:MAX_HEADER_LENGTH]
+
+
+HEADER_POLICY = TruncatingPolicy()
+
+
 def parse_headers(raw_headers: bytes) -> ParsedHeaders:
-    return extract_headers(BytesHeaderParser().parsebytes(raw_headers))
+    return extract_headers(BytesHeaderParser(policy=HEADER_POLICY).parsebytes(raw_headers))
 
 
 def extract_headers(message: Message) -> ParsedHeaders:
@@ -66,7 +78,7 @@ def get_header(message: Message, name: str) -> str:
 
 def decode_value(raw_value: str) -> str:
     # The bytes parser hands over 8-bit text as surrogate escapes.
-    raw_bytes = raw_value[:MAX_HEADER_LENGTH].encode("utf-8", "surrogateescape")
+    raw_bytes = raw_value.encode("utf-8", "surrogateescape")
     value = " ".join(raw_bytes.decode("utf-8", "replace").split())
     try:
         return clean_text(str(make_header(decode_header(value))) if "=?" in value else value)

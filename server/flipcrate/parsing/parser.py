@@ -1,92 +1,60 @@
-"""The parser's entry point."""
+"""The parser's entry point: the bytes of a message in, a ParsedEmail out."""
 
-import re
+import logging
+import traceback
+from dataclasses import replace
 from datetime import datetime
-from decimal import Decimal
-from email import message_from_bytes
 
-from dateutil.parser import parse as parse_date
+from flipcrate.parsing.authentication import extract_authentication
+from flipcrate.parsing.forwarding import unwrap_attached_forward, unwrap_inline_forward
+from flipcrate.parsing.headers import extract_headers, parse_headers
+from flipcrate.parsing.interpretation import interpret_layout
+from flipcrate.parsing.mime import read_layouts, read_message
+from flipcrate.parsing.results import EmailKind, ParsedEmail
 
-from flipcrate.parsing.addresses import parse_address
-from flipcrate.parsing.carriers import find_carrier_name, get_carrier_by_domain
-from flipcrate.parsing.headers import extract_headers
-from flipcrate.parsing.layout import list_lines
-from flipcrate.parsing.results import (
-    EmailKind,
-    ParsedEmail,
-    ParsedEvent,
-    ParsedItem,
-    ParsedOrder,
-    ParsedShipment,
-    TrackingStatus,
-)
-from flipcrate.parsing.retailers import identify_retailer
-
-SUBJECT_RULES = (
-    ("cancel", EmailKind.CANCEL, None),
-    ("refund", EmailKind.REFUND, None),
-    ("out for delivery", EmailKind.SHIPPING, TrackingStatus.OUT_FOR_DELIVERY),
-    ("attempted", EmailKind.SHIPPING, TrackingStatus.EXCEPTION),
-    ("delivered", EmailKind.DELIVERY, TrackingStatus.DELIVERED),
-    ("shipped", EmailKind.SHIPPING, TrackingStatus.IN_TRANSIT),
-    ("thank", EmailKind.ORDER, None),
-)
-ITEM = re.compile(r"^(?!Size: )(.+)\n(?:Size: (.+)\n)?Qty: (\d+)\n\$([\d,.]+)$", re.MULTILINE)
+logger = logging.getLogger(__name__)
 
 
 def parse_email(raw_message: bytes, *, received_at: datetime | None = None) -> ParsedEmail:
-    message = message_from_bytes(raw_message)
-    headers = extract_headers(message)
-    rule = next((rule for rule in SUBJECT_RULES if rule[0] in headers.subject.lower()), None)
-    payload = message.get_payload(decode=True)
-    if not rule or headers.is_notification or not isinstance(payload, bytes):
-        return ParsedEmail(kind=EmailKind.UNKNOWN, headers=headers)
-    _, kind, status = rule
-    text = "\n".join(list_lines(payload.decode(errors="replace")))
-    is_carrier_notice = bool(get_carrier_by_domain(headers.sender))
-    retailer = None if is_carrier_notice else identify_retailer(headers)
-    eta = re.search(r"Estimated delivery: (\w+ \d+, \d{4})", text)
-    address = re.search(r"Shipping address\n(.+)\n(.+)", text)
-    return ParsedEmail(
-        kind=kind,
-        headers=headers,
-        retailer=retailer.name if retailer else None,
-        orders=extract_orders(text) if retailer else (),
-        shipments=tuple(
-            ParsedShipment(tracking_number=number, carrier=find_carrier_name(label))
-            for label, number in re.findall(r"(?m)^(.*)tracking number: (\w+)", text)
-        ),
-        event=ParsedEvent(status=status, description=headers.subject) if status else None,
-        eta=parse_date(eta[1]).date() if eta else None,
-        ship_to=parse_address(", ".join(address.groups())) if address else None,
-        is_carrier_notice=is_carrier_notice,
-    )
+    """Never raises: a message that cannot be read has kind `unknown`.
+
+    `received_at` anchors "Arriving Monday" in a message without a Date header.
+    """
+    try:
+        return interpret_message(raw_message, received_at)
+    except Exception as error:
+        # The exception's message can quote the body, which must stay out of the logs.
+        stack = "".join(traceback.format_tb(error.__traceback__, limit=-5))
+        logger.error("Parsing failed with error_type=%s\n%s", type(error).__name__, stack)
+        return ParsedEmail(kind=EmailKind.UNKNOWN, headers=parse_headers(raw_message))
 
 
-def extract_orders(text: str) -> tuple[ParsedOrder, ...]:
-    amounts = {
-        label: Decimal(amount.replace(",", ""))
-        for label, amount in re.findall(r"(?m)^(.+)\n\$([\d,]+\.\d\d)$", text)
-    }
-    items = tuple(
-        ParsedItem(
-            title=title,
-            variant=variant,
-            quantity=int(quantity),
-            unit_price=Decimal(amount.replace(",", "")) / max(int(quantity), 1),
-        )
-        for title, variant, quantity, amount in ITEM.findall(text)
-    )
-    return tuple(
-        ParsedOrder(
-            order_number=order_number,
-            items=items,
-            total=amounts.get("Total"),
-            currency="USD",
-            subtotal=amounts.get("Subtotal"),
-            tax=amounts.get("Tax"),
-            shipping=amounts.get("Shipping"),
-            refund_amount=amounts.get("Refund total"),
-        )
-        for order_number in re.findall(r"Order #(\S+)", text)
+def interpret_message(raw_message: bytes, received_at: datetime | None) -> ParsedEmail:
+    received_message = read_message(raw_message)
+    message, headers = unwrap_attached_forward(received_message, extract_headers(received_message))
+    readings = []
+    for layout in read_layouts(message):
+        readings.append(interpret_layout(*unwrap_inline_forward(layout, headers), received_at))
+        if is_complete(readings[-1]):
+            break
+    unknown_email = ParsedEmail(kind=EmailKind.UNKNOWN, headers=headers)
+    email = max(readings, key=rank_reading, default=unknown_email)
+    return replace(email, authentication=extract_authentication(received_message))
+
+
+def is_complete(email: ParsedEmail) -> bool:
+    """Return whether the plain-text body can add nothing to this reading of the HTML body."""
+    if email.event and not email.shipments:
+        return False
+    has_certain_orders = all(order.items and not order.needs_review for order in email.orders)
+    return email.is_carrier_notice or (bool(email.orders) and has_certain_orders)
+
+
+def rank_reading(email: ParsedEmail) -> tuple[bool, ...]:
+    return (
+        bool(email.orders),
+        bool(email.shipments),
+        not any(order.needs_review for order in email.orders),
+        any(order.items for order in email.orders),
+        any(order.total is not None for order in email.orders),
     )

@@ -2,14 +2,18 @@
 
 from dataclasses import dataclass
 
+from flipcrate.parsing.text import split_word_list
+
 
 @dataclass(frozen=True)
 class Retailer:
     name: str
     # Registered domains of the sender addresses; subdomains are implied.
-    domains: tuple[str, ...]
+    domains: tuple[str, ...] = ()
     # Finds an order number that no label introduces.
     order_number_pattern: str = ""
+    # For mail that prints no subtotal, where arithmetic cannot tell a unit price from a line total.
+    prints_unit_prices: bool = False
 
 
 AMAZON_DOMAINS = ("amazon.com", "amazon.ca", "amazon.co.uk", "amazon.com.au", "amazon.de")
@@ -18,7 +22,7 @@ RETAILERS = (
     Retailer("Academy Sports + Outdoors", ("academy.com",)),
     Retailer("adidas", ("adidas.com",), r"AD\d{9}"),
     Retailer("AliExpress", ("aliexpress.com",)),
-    Retailer("Amazon", AMAZON_DOMAINS, r"\d{3}-\d{7}-\d{7}"),
+    Retailer("Amazon", AMAZON_DOMAINS, r"\d{3}-\d{7}-\d{7}", prints_unit_prices=True),
     Retailer("Anthropologie", ("anthropologie.com",)),
     Retailer("Apple", ("apple.com",), r"W\d{9,10}"),
     Retailer("ASOS", ("asos.com",)),
@@ -77,3 +81,19 @@ RETAILERS = (
     Retailer("WSS", ("shopwss.com",)),
     Retailer("Zumiez", ("zumiez.com",)),
 )
+
+# Services that send mail for many stores, which the display name or the subject then names.
+PLATFORM_DOMAINS = split_word_list("""
+    17track.net aftership.com bigcartel.com bigcommerce.com ecwid.com global-e.com gomalomo.com
+    klaviyomail.com mybigcommerce.com myshopify.com narvar.com parcellab.com parcelpanel.com
+    pirateship.com route.com shipstation.com shop.app shopify.com shopifyemail.com
+    squarespace.info squareup.com wix.com wixstores.com wonderment.com
+""")
+
+# Rides, meals, travel and tickets, and payment services, whose mail repeats a store's order.
+NON_STORE_DOMAINS = split_word_list("""
+    affirm.com afterpay.com airbnb.com booking.com cash.app chipotle.com deliveroo.co.uk
+    dominos.com doordash.com eventbrite.com expedia.com grubhub.com klarna.com lyft.com
+    lyftmail.com paypal.co.uk paypal.com sezzle.com ticketmaster.com toasttab.com uber.com
+    venmo.com zip.co
+""")

@@ -28,3 +28,7 @@ def clean_text(text: str) -> str:
 def make_comparison_key(text: str) -> str:
     """Reduce `text` to its letters and digits, without case or accents."""
     return NON_ALPHANUMERIC.sub("", unicodedata.normalize("NFKD", text)).casefold()
+
+
+def split_word_list(words: str) -> frozenset[str]:
+    return frozenset(words.split())

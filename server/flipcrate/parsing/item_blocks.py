@@ -1,0 +1,153 @@
+"""Groups tokens into blocks: text that may name a product, and the details printed after it."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, field
+
+from flipcrate.parsing.sections import Section, match_heading
+from flipcrate.parsing.summary_rows import Charge, classify_label
+from flipcrate.parsing.text import compile_pattern
+from flipcrate.parsing.titles import matches_image
+from flipcrate.parsing.tokens import Token, TokenType
+
+MAX_CONSECUTIVE_NOTES = 5
+# One nested table: table, tbody, tr and td.
+MAX_DEPTH_DIFFERENCE = 4
+TEXT_TYPES = (TokenType.NAME, TokenType.NOTE)
+# An item's own "Total" or "Refunded" is its price. Its shipping or discount is not.
+PRICE_CHARGES = (Charge.UNKNOWN, Charge.SUBTOTAL, Charge.TOTAL, Charge.REFUND)
+OTHER_PRICE_LABEL = compile_pattern(r"""
+    (?:was|reg\.?|regular(?:ly)?|list|msrp|rrp|orig\.?|original(?:ly)?|retail|typical|(?:you )?saved?
+    |comp(?:\.|are|arable)? (?:at|value))(?: price)?:?
+""")
+CANCELED_STATUS = compile_pattern(r"(?:status: )?(?:cancell?ed|refunded|out of stock|unavailable)")
+
+
+@dataclass
+class Block:
+    section: Section
+    # The tokens before the first detail, among which is the title.
+    head: list[Token] = field(default_factory=list)
+    # The first detail and every token after it.
+    details: list[Token] = field(default_factory=list)
+
+    def list_details(self, token_type: TokenType) -> list[Token]:
+        return [token for token in self.details if token.type is token_type]
+
+    def list_detail_types(self) -> set[TokenType]:
+        return {token.type for token in self.details if is_detail(token)}
+
+
+def is_detail(token: Token) -> bool:
+    if token.type is TokenType.NUMBER:
+        return token.line.is_next_cell
+    return token.type not in TEXT_TYPES
+
+
+def list_blocks(tokens: Sequence[Token], summary_indexes: range) -> list[Block]:
+    blocks = []
+    for section, run in split_runs(tokens, summary_indexes):
+        run_blocks = merge_split_blocks(split_blocks(remove_other_amounts(run), section))
+        mark_canceled_blocks(run_blocks, run)
+        blocks += run_blocks
+    return blocks
+
+
+def split_runs(
+    tokens: Sequence[Token], summary_indexes: range
+) -> Iterator[tuple[Section, list[Token]]]:
+    """Split at whatever no item spans: a heading, an address, the summary or a passage of notes."""
+    section = Section.UNTITLED
+    run: list[Token] = []
+    note_count = 0
+    for index, token in enumerate(tokens):
+        heading = match_heading(token.text) if token.type in TEXT_TYPES else None
+        note_count = note_count + 1 if token.type is TokenType.NOTE else 0
+        if heading or token.type is TokenType.ADDRESS or index in summary_indexes:
+            yield section, run
+            section, run = heading or section, []
+        elif note_count > MAX_CONSECUTIVE_NOTES:
+            yield section, run
+            run = [token]
+        else:
+            run.append(token)
+    yield section, run
+
+
+def remove_other_amounts(run: list[Token]) -> list[Token]:
+    """Remove list prices, savings and charges, together with their labels."""
+    kept_tokens: list[Token] = []
+    for token in run:
+        label = kept_tokens[-1] if kept_tokens else None
+        if not token.amount or not label:
+            kept_tokens.append(token)
+        elif labels_other_amount(label):
+            kept_tokens.pop()
+        elif not token.amount.is_negative:
+            kept_tokens.append(token)
+        elif label.line is token.line and label.type in TEXT_TYPES:
+            kept_tokens.pop()
+    return kept_tokens
+
+
+def labels_other_amount(token: Token) -> bool:
+    is_charge = token.type is TokenType.NOTE and classify_label(token) not in PRICE_CHARGES
+    return is_charge or bool(OTHER_PRICE_LABEL.fullmatch(token.text))
+
+
+def split_blocks(run: list[Token], section: Section) -> list[Block]:
+    blocks = [Block(section)]
+    for index, token in enumerate(run):
+        if blocks[-1].details and (token.type is TokenType.NAME or starts_row(run, index)):
+            blocks.append(Block(section))
+        block = blocks[-1]
+        (block.details if block.details or is_detail(token) else block.head).append(token)
+    return [
+        block
+        for block in blocks
+        if block.details and any(token.type is TokenType.NAME for token in block.head)
+    ]
+
+
+def starts_row(run: list[Token], index: int) -> bool:
+    """Return whether run[index] is a quantity in the column before the title."""
+    token, next_tokens = run[index], run[index + 1 : index + 2]
+    return (
+        token.type is TokenType.NUMBER
+        and not token.line.is_next_cell
+        and any(each.type is TokenType.NAME and each.line.is_next_cell for each in next_tokens)
+    )
+
+
+def merge_split_blocks(blocks: list[Block]) -> list[Block]:
+    """Rejoin an item that unlabelled text, such as a color between price and quantity, split."""
+    merged_blocks: list[Block] = []
+    for block in blocks:
+        if merged_blocks and continues_block(merged_blocks[-1], block):
+            merged_blocks[-1].details += block.head + block.details
+        else:
+            merged_blocks.append(block)
+    return merged_blocks
+
+
+def continues_block(previous: Block, block: Block) -> bool:
+    if any(map(matches_image, block.head)) or len(block.head) > MAX_CONSECUTIVE_NOTES:
+        return False
+    if {token.text for token in previous.head} & {token.text for token in block.head}:
+        return False
+    inner_depth = min(token.line.shared_depth for token in previous.details if is_detail(token))
+    is_in_same_container = block.head[0].line.shared_depth >= inner_depth - MAX_DEPTH_DIFFERENCE
+    return is_in_same_container and not previous.list_detail_types() & block.list_detail_types()
+
+
+def mark_canceled_blocks(blocks: list[Block], run: list[Token]) -> None:
+    """Apply each "Canceled" status to the item before or after it, whichever it is nested with."""
+    for token, next_token in zip(run, [*run[1:], None], strict=False):
+        if token.type is not TokenType.NOTE or not CANCELED_STATUS.fullmatch(token.text):
+            continue
+        earlier = [each for each in blocks if each.details[0].line_index <= token.line_index]
+        is_heading = next_token and next_token.line.shared_depth >= token.line.shared_depth
+        is_inside_item = next_token and is_detail(next_token)
+        for block in (
+            blocks[len(earlier) :][:1] if is_heading and not is_inside_item else earlier[-1:]
+        ):
+            block.section = Section.CANCELED

@@ -1,0 +1,132 @@
+"""Reads a block as a listing: a product as printed, before arithmetic confirms it as an item."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from itertools import permutations
+
+from flipcrate.parsing.item_blocks import Block, is_detail
+from flipcrate.parsing.sections import Section
+from flipcrate.parsing.text import compile_pattern
+from flipcrate.parsing.titles import find_title_index, matches_image, read_title
+from flipcrate.parsing.tokens import Token, TokenType
+from flipcrate.parsing.wording import is_variant
+
+MAX_VARIANT_LENGTH = 100
+MAX_SKU_LENGTH = 64
+MAX_PRICE_COUNT = 6
+UNIT_PRICE_PREFIX = compile_pattern(r"(?:unit (?:price|cost)|price (?:each|per \w+)|each):?|[x×@]")
+UNIT_PRICE_SUFFIX = compile_pattern(r"(?:ea|each|per (?:item|unit))\b(?!:)")
+SIZE = compile_pattern(r"(?:[a-z]{1,2} ?)?\d{1,2}(?:\.\d)?(?: ?[a-z]{1,2})?|\d?x*[sml]")
+PRODUCT_CODE = compile_pattern(r"(?=\S*\d)[\w./-]{5,}")
+
+
+@dataclass(frozen=True, kw_only=True)
+class Listing:
+    title: str
+    variant: str
+    sku: str
+    quantity: int | None
+    # Every price printed: unit price, line total or list price.
+    prices: tuple[Decimal, ...]
+    # Set if the listing itself proves which price is the unit price.
+    unit_price: Decimal | None = None
+    section: Section = Section.MAIN
+    has_properties: bool = False
+    has_image: bool = False
+    line_index: int = 0
+
+    @property
+    def is_itemized(self) -> bool:
+        """An advertisement has a title and a price, but no quantity, size or SKU."""
+        return self.quantity is not None or self.has_properties
+
+
+def read_listing(block: Block) -> Listing:
+    title_index = find_title_index(block.head, block.details[0])
+    title = read_title(block.head, title_index)
+    prices = tuple(token.amount.value for token in block.details if token.amount)[:MAX_PRICE_COUNT]
+    quantity = find_quantity(block, title_index, prices)
+    if quantity is None:
+        title, quantity = split_trailing_quantity(title, prices)
+    property_types = {TokenType.VARIANT, TokenType.SKU, TokenType.PROPERTY}
+    return Listing(
+        title=title,
+        variant=read_variant(block, title, title_index),
+        sku=read_sku(block),
+        quantity=quantity,
+        prices=prices,
+        unit_price=find_unit_price(prices, quantity)
+        or find_labelled_unit_price([block.head[-1], *block.details]),
+        section=block.section,
+        has_properties=bool(block.list_detail_types() & property_types),
+        has_image=matches_image(block.head[title_index]),
+        line_index=block.head[title_index].line_index,
+    )
+
+
+def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -> int | None:
+    if labelled_quantities := block.list_details(TokenType.QUANTITY):
+        return int(labelled_quantities[0].text)
+    cells = [token for token in block.details if token.line.is_next_cell]
+    if block.head[title_index].line.is_next_cell:
+        cells = block.head[:title_index][-2:] + cells
+    numbers = [int(Decimal(token.text)) for token in cells if token.type is TokenType.NUMBER]
+    # Of "Size | Qty" or "Ordered | Shipped", the last column counts, unless the prices prove one.
+    proven_numbers = [number for number in numbers if find_unit_price(prices, number)]
+    return (proven_numbers or numbers)[-1] if numbers else None
+
+
+def split_trailing_quantity(title: str, prices: tuple[Decimal, ...]) -> tuple[str, int | None]:
+    """Split a table row that lost its columns, such as "Booster Box 2 $10.00 $20.00"."""
+    shorter_title, _, last_word = title.rpartition(" ")
+    if shorter_title and last_word.isdecimal() and find_unit_price(prices, int(last_word)):
+        return shorter_title, int(last_word)
+    return title, None
+
+
+def find_unit_price(prices: tuple[Decimal, ...], quantity: int | None) -> Decimal | None:
+    """Return the lowest price that, times `quantity`, gives another of `prices`."""
+    pairs = permutations(prices, 2)
+    return min(
+        (unit for unit, total in pairs if quantity and unit * quantity == total), default=None
+    )
+
+
+def find_labelled_unit_price(tokens: list[Token]) -> Decimal | None:
+    texts = ["", *(token.text for token in tokens), ""]
+    for token, previous_text, next_text in zip(tokens, texts, texts[2:], strict=False):
+        if token.amount and (
+            UNIT_PRICE_PREFIX.fullmatch(previous_text) or UNIT_PRICE_SUFFIX.match(next_text)
+        ):
+            return token.amount.value
+    return None
+
+
+def read_variant(block: Block, title: str, title_index: int) -> str:
+    """Join the labelled sizes and colors or, without any, the short lines below the title."""
+    values = [each.text for each in block.list_details(TokenType.VARIANT) if title not in each.text]
+    if values:
+        names = [each.text for each in block.head[title_index + 1 :] if each.type is TokenType.NAME]
+        values = [*filter(is_variant, names), *values]
+    else:
+        last_line_index = max(each.line_index for each in block.details if is_detail(each))
+        if not block.list_details(TokenType.AMOUNT):
+            last_line_index += 1
+        values = [
+            token.text
+            for token in (*block.head[title_index + 1 :], *block.details)
+            if token.line_index <= last_line_index and is_unlabelled_variant(token, title)
+        ]
+    return " / ".join(dict.fromkeys(values))[:MAX_VARIANT_LENGTH]
+
+
+def is_unlabelled_variant(token: Token, title: str) -> bool:
+    if token.type is TokenType.NAME:
+        is_new_text = token.text not in title or is_variant(token.text)
+        return is_new_text and not PRODUCT_CODE.fullmatch(token.text)
+    return not is_detail(token) and all(map(SIZE.fullmatch, token.text.split(" / ")))
+
+
+def read_sku(block: Block) -> str:
+    codes = (token.text for token in block.list_details(TokenType.SKU) if " " not in token.text)
+    return next(codes, "")[:MAX_SKU_LENGTH]

@@ -1,0 +1,60 @@
+"""Recognizes the headings that say what the products below them are."""
+
+from enum import Enum, auto
+
+from flipcrate.parsing.text import compile_pattern
+
+MAX_HEADING_LENGTH = 90
+
+
+class Section(Enum):
+    # No heading so far.
+    UNTITLED = auto()
+    # The lines that the email is about.
+    MAIN = auto()
+    CANCELED = auto()
+    # Lines of the same order that this email does not ship, deliver or cancel.
+    REMAINING = auto()
+    RECOMMENDED = auto()
+
+
+ITEMS = r"(?:item|product)(?:s|\(s\))?"
+HEADINGS = {
+    Section.RECOMMENDED: r"""
+        \byou(?:'ll| may| might| will)(?: also)? (?:like|love|need|enjoy|be interested)
+        |\balso (?:bought|viewed|like)|\brecommend(?:ed|ations)\b|^we recommend|\brelated (?:to|items)
+        |\b(?:picks?|picked|just|more|deals|selected|suggested) for you\b|^top picks|^trending
+        |^buy it again|another look|^complete (?:the|your) (?:look|set)|bought together
+        |^(?:similar|popular|sponsored|featured) (?:items|products)|^sponsored$|^inspired by
+        |^best ?sellers|^recently viewed|^more to (?:love|explore|consider)
+        |^(?:keep|continue) shopping|^(?:explore|discover) more
+    """,
+    Section.REMAINING: rf"""
+        ^(?:the |your )?(?:other|remaining|unshipped|backordered|pending) (?:{ITEMS}|shipments?|packages?)
+        (?! will)|^(?:also in|(?:the )?rest of|still (?:in|on)) (?:your|this) order:?$
+        |^(?:{ITEMS} )?(?:(?:previously|already|not yet|yet to be) (?:shipped|delivered)
+        |still (?:to come|to ship|processing|coming|being \w+|on (?:the|its|their) way)
+        |(?:shipping|arriving|coming) (?:later|soon)|in (?:other|another|separate) \w+)(?: {ITEMS})?\W?$
+        |^{ITEMS} (?:shipping|shipped|arriving) separately
+    """,
+    Section.CANCELED: rf"""
+        ^(?:(?:cancell?ed|removed|unavailable|out[ -]of[ -]stock) {ITEMS}
+        |(?:\d+ )?{ITEMS} (?:cancell?ed|removed|unavailable|no longer available))(?: \(\d+\))?\W?$
+        |\b(?:following|these|this) {ITEMS} (?:\w+ ){{1,2}}cancell?ed:$
+    """,
+    Section.MAIN: rf"""
+        ^(?:(?:your )?(?:order|purchase|shipment|package|{ITEMS}) (?:summary|details|contents)
+        |(?:{ITEMS} |what's )?in (?:this|your) (?:order|package|shipment|box|delivery)
+        |{ITEMS} (?:ordered|purchased|shipped|delivered|refunded)(?: in this \w+)?
+        |(?:your|ordered|purchased|shipped|delivered|refunded) {ITEMS}
+        |(?:here's )?what you (?:ordered|bought))(?: \(\d+\))?\W?$
+    """,
+}
+HEADING_PATTERNS = {section: compile_pattern(heading) for section, heading in HEADINGS.items()}
+
+
+def match_heading(text: str) -> Section | None:
+    if len(text) > MAX_HEADING_LENGTH:
+        return None
+    sections = (section for section, pattern in HEADING_PATTERNS.items() if pattern.search(text))
+    return next(sections, None)

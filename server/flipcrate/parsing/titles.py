@@ -1,0 +1,70 @@
+"""Chooses an item's title among the lines of text that precede its details."""
+
+from collections.abc import Sequence
+
+from flipcrate.parsing.text import make_comparison_key
+from flipcrate.parsing.tokens import Token, TokenType
+from flipcrate.parsing.wording import MAX_TITLE_LENGTH, is_variant, list_words
+
+ELLIPSES = ("...", "…")
+MIN_IMAGE_MATCH_LENGTH = 8
+MAX_CANDIDATE_COUNT = 4
+# More words than this make a line no more likely to be the title.
+TYPICAL_TITLE_WORD_COUNT = 5
+
+
+def matches_image(token: Token) -> bool:
+    """Return whether the image before `token` has its text as alternative text."""
+    if not token.line.image_text:
+        return False
+    key = make_comparison_key(token.text)
+    return len(key) >= MIN_IMAGE_MATCH_LENGTH and key in make_comparison_key(token.line.image_text)
+
+
+def find_title_index(head: Sequence[Token], first_detail: Token) -> int:
+    """Return the index of the title in `head`, which holds at least one NAME token."""
+    indexes = [index for index, token in enumerate(head) if token.type is TokenType.NAME]
+    indexes = [index for index in indexes if not is_variant(head[index].text)] or indexes
+    nearest_index = indexes[-1]
+    if head[nearest_index].line is first_detail.line:
+        return nearest_index
+    # The item's container is the smallest one around its first detail and the nearest name.
+    depths = [token.line.shared_depth for token in (*head, first_detail)]
+    container_depth = min(depths[nearest_index + 1 :])
+    candidates = [
+        index
+        for index in indexes[-MAX_CANDIDATE_COUNT:]
+        if min(depths[index + 1 :]) >= container_depth or matches_image(head[index])
+    ]
+    scores = {index: score_title(head[index], index - 1 not in candidates) for index in candidates}
+    return max(reversed(candidates), key=scores.__getitem__)
+
+
+def score_title(token: Token, is_first: bool) -> float:
+    line = token.line
+    word_count = min(len(token.text.split()), TYPICAL_TITLE_WORD_COUNT)
+    is_single_word = len(list_words(token.text)) < 2
+    emphasis = 2 * line.is_link + 1.5 * line.is_bold + 1.5 * is_first
+    return 10 * matches_image(token) + word_count + emphasis - 2 * is_single_word
+
+
+def read_title(head: Sequence[Token], title_index: int) -> str:
+    """Return the whole title: unwrapped in plain text, and completed from its image in HTML."""
+    start = end = title_index
+    while start > 0 and is_wrapped(head[start - 1], head[start]):
+        start -= 1
+    while end + 1 < len(head) and is_wrapped(head[end], head[end + 1]):
+        end += 1
+    token = head[title_index]
+    if token.text.endswith(ELLIPSES) and matches_image(token):
+        return str(token.line.image_text)[:MAX_TITLE_LENGTH]
+    return " ".join(each.text for each in head[start : end + 1])[:MAX_TITLE_LENGTH]
+
+
+def is_wrapped(token: Token, next_token: Token) -> bool:
+    return (
+        next_token.line.is_continuation
+        and token.type is next_token.type is TokenType.NAME
+        and next_token.text not in token.text
+        and not is_variant(next_token.text)
+    )

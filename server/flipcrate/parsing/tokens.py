@@ -1,0 +1,150 @@
+"""Splits lines into the typed pieces that items and totals are made of."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+
+from flipcrate.parsing.addresses import ADDRESS_LINE
+from flipcrate.parsing.amounts import AMOUNT, Amount, read_amount
+from flipcrate.parsing.layout import Line
+from flipcrate.parsing.text import compile_pattern
+from flipcrate.parsing.wording import can_be_title, is_sentence
+
+
+class TokenType(Enum):
+    # Text that may name a product.
+    NAME = auto()
+    # Any other text.
+    NOTE = auto()
+    ADDRESS = auto()
+    AMOUNT = auto()
+    QUANTITY = auto()
+    # A small number alone: a quantity or a size, according to its column.
+    NUMBER = auto()
+    VARIANT = auto()
+    SKU = auto()
+    # Another labelled property of a product, such as "Condition: New".
+    PROPERTY = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class Token:
+    type: TokenType
+    # For a labelled field, its value.
+    text: str
+    line: Line
+    line_index: int
+    amount: Amount | None = None
+
+
+QUANTITY_LABEL = r"(?:qty|quantit\w{1,3})\.?(?: (?:ordered|shipped|cancell?ed))?"
+FIELD_LABELS = {
+    TokenType.VARIANT: r"(?:(?:shoe|product|item) )?(?:size|colou?r|width|variant|variation|flavor)",
+    TokenType.SKU: r"""
+        (?:sku|upc|asin|isbn|dpci|style|model|(?:item|product|article|part)(?= ?(?:#|n[ou]|id|code)))
+        (?: ?(?:\#|number|no\b\.?|id\b|code))?
+    """,
+    TokenType.PROPERTY: r"(?:brand|condition|platform|edition|format|material|gender|fit)",
+}
+ANY_FIELD_LABEL = "|".join(f"(?P<{each.name}>{label})" for each, label in FIELD_LABELS.items())
+LONE_LABEL = compile_pattern(rf"(?:{ANY_FIELD_LABEL}|{QUANTITY_LABEL}) ?:?")
+COLUMN_HEADING = compile_pattern(rf"""
+    {LONE_LABEL.pattern}|(?:\w+ )?(?:price|total|subtotal|amount|cost|description|status|each|name)
+    |items?|products?
+""")
+# Inside a line, a label needs punctuation: "King Size Sheets" has no field.
+FIELD = compile_pattern(rf"""
+    (?-i:(?<![a-z]))(?:{ANY_FIELD_LABEL})
+    (?: ?[:=] ?|(?<=[#.]) ?|(?:(?<=^size)|(?<=^sku)|(?<=^style)) (?=\S*\d|\w{{1,3}}\b))
+""")
+QUANTITY = compile_pattern(rf"""
+    \(?\b{QUANTITY_LABEL} ?[:=]? ?\(?(\d{{1,4}})(?:\.0+)?(?![.,]?\d)\)?
+    |× ?(\d{{1,4}})(?: of \d+)?(?=$| ?[=$£€(]| -)
+    |(?:^|(?<=\D )|\((?=x ?\d+\)))(?-i:x) ?(\d{{1,3}})\)?$
+    |\bx ?(\d{{1,3}})(?= ?(?:[=@-] ?)?[$£€])
+    |(?<![\w.,$£€])(\d{{1,3}}) ?(?=[x×@] ?\(?[$£€])
+""")
+LEADING_QUANTITY = compile_pattern(r"(\d{1,3})(?: ?[x×]| of:?) (?=[^\d$£€])")
+SMALL_NUMBER = re.compile(r"(\d{1,3})(?:\.0)?")
+# A title's own label, or the parentheses of an adjacent amount.
+TITLE_AFFIX = compile_pattern(r"^(?:(?:item|product)(?: name| title)?|description): |^\)|\($")
+SEPARATORS = " /|;,-–—=•·"
+
+Piece = tuple[TokenType, str, Amount | None]
+
+
+def split_tokens(lines: Sequence[Line]) -> list[Token]:
+    return [
+        Token(token_type, text, line, line_index, amount)
+        for line_index, line in join_lone_labels(lines)
+        for token_type, text, amount in split_line(line)
+    ]
+
+
+def join_lone_labels(lines: Sequence[Line]) -> Iterator[tuple[int, Line]]:
+    """Yield the lines with their indexes, joining "Qty" or "Size:" to the value after it."""
+    index = 0
+    while index < len(lines):
+        line = lines[index]
+        if has_value_on_next_line(lines, index):
+            yield index, replace(line, text=f"{line.text.rstrip(' :')}: {lines[index + 1].text}")
+            index += 2
+        else:
+            yield index, line
+            index += 1
+
+
+def has_value_on_next_line(lines: Sequence[Line], index: int) -> bool:
+    if index + 1 == len(lines) or not LONE_LABEL.fullmatch(lines[index].text):
+        return False
+    previous_text, next_text = lines[max(index - 1, 0)].text, lines[index + 1].text
+    is_heading = COLUMN_HEADING.fullmatch(previous_text) or COLUMN_HEADING.fullmatch(next_text)
+    return not is_heading and not next_text.endswith(":")
+
+
+def split_line(line: Line) -> Iterator[Piece]:
+    text = line.text
+    if SMALL_NUMBER.fullmatch(text):
+        yield TokenType.NUMBER, text, None
+    elif match := QUANTITY.search(text) or (not line.is_link and LEADING_QUANTITY.match(text)):
+        pieces = [*split_amounts(text[: match.start()]), *split_amounts(text[match.end() :])]
+        # The title comes first and the quantity last, wherever the line prints them.
+        yield from sorted(pieces, key=lambda piece: piece[0] is not TokenType.NAME)
+        yield TokenType.QUANTITY, match[match.lastindex or 0], None
+    elif is_sentence(text) and not ends_with_amount(text):
+        yield TokenType.NOTE, text, None
+    else:
+        yield from split_amounts(text)
+
+
+def ends_with_amount(text: str) -> bool:
+    return any(match.end() == len(text) for match in AMOUNT.finditer(text))
+
+
+def split_amounts(text: str) -> Iterator[Piece]:
+    offset = 0
+    for match in AMOUNT.finditer(text):
+        # "eShop $50 Gift Card" is one title.
+        has_cents = re.search(r"[.,]\d", match[0])
+        if has_cents or (match.end() == len(text) and not can_be_title(text[: match.start()])):
+            yield from split_fields(text[offset : match.start()])
+            yield TokenType.AMOUNT, match[0], read_amount(match)
+            offset = match.end()
+    yield from split_fields(text[offset:])
+
+
+def split_fields(text: str) -> Iterator[Piece]:
+    matches = list(FIELD.finditer(text))
+    starts = [*(match.start() for match in matches), len(text)]
+    if leading_text := TITLE_AFFIX.sub("", text[: starts[0]]).strip(SEPARATORS):
+        yield classify_text(leading_text), leading_text, None
+    for match, end in zip(matches, starts[1:], strict=True):
+        if value := text[match.end() : end].strip(SEPARATORS + "#()"):
+            yield TokenType[str(match.lastgroup)], value, None
+
+
+def classify_text(text: str) -> TokenType:
+    if not can_be_title(text):
+        return TokenType.NOTE
+    return TokenType.ADDRESS if ADDRESS_LINE.search(text) else TokenType.NAME
