@@ -2,10 +2,10 @@
 
 import re
 from typing import Any
+from urllib.parse import urlencode
 
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse, JsonResponse
-from django.utils.http import urlencode
 
 from dev.models import FakeGrant, FakeMessage
 from dev.oauth.messages import (

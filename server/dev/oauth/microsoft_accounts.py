@@ -1,10 +1,8 @@
 """Microsoft's discovery and token endpoints."""
 
 import json
-import secrets
 from uuid import NAMESPACE_DNS, uuid5
 
-import jwt
 from django.http import HttpRequest, JsonResponse
 from django.utils.http import urlsafe_base64_encode
 
@@ -40,8 +38,7 @@ def issue_token(request: HttpRequest) -> JsonResponse:
         {
             **tokens.build_token_response(grant),
             "refresh_token": tokens.create_refresh_token(grant),
-            # msal does not verify the signature.
-            "id_token": jwt.encode(claims, secrets.token_bytes()),
+            "id_token": tokens.sign_id_token(claims),
             "client_info": urlsafe_base64_encode(client_info.encode()),
         }
     )

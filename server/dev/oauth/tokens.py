@@ -3,8 +3,11 @@
 import hashlib
 import secrets
 import time
+from functools import cache
 from typing import Any
 
+import jwt
+from cryptography.hazmat.primitives.asymmetric import rsa
 from django.core import signing
 from django.http import HttpRequest, JsonResponse
 from django.utils.http import urlsafe_base64_encode
@@ -12,6 +15,7 @@ from django.utils.http import urlsafe_base64_encode
 from dev.models import FakeGrant
 
 TOKEN_LIFETIME_SECONDS = 3600
+KEY_ID = "development"
 
 
 def redeem_grant(request: HttpRequest) -> FakeGrant | None:
@@ -59,6 +63,15 @@ def build_id_token_claims(grant: FakeGrant, **provider_claims: Any) -> dict[str,
         **provider_claims,
         **grant.claim_overrides,
     }
+
+
+def sign_id_token(claims: dict[str, Any]) -> str:
+    return jwt.encode(claims, jwt.Key.load(get_signing_key(), "RS256"), headers={"kid": KEY_ID})
+
+
+@cache
+def get_signing_key() -> rsa.RSAPrivateKey:
+    return rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
 def authenticate_request(request: HttpRequest) -> FakeGrant | None:

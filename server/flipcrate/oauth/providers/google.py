@@ -120,7 +120,15 @@ def create_flow(*, purpose: Purpose, **options: str) -> Flow:
     client_config = {"web": get_client() | {"auth_uri": AUTHORIZATION_URL, "token_uri": TOKEN_URL}}
     flow = Flow.from_client_config(client_config, SCOPES[purpose], **options)
     mount_adapter(flow.oauth2session)
+    flow.oauth2session.register_compliance_hook("access_token_response", raise_for_server_error)
     return flow
+
+
+def raise_for_server_error(response: requests.Response) -> requests.Response:
+    # oauthlib ignores the status, and would report an outage as a missing token.
+    if response.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        response.raise_for_status()
+    return response
 
 
 def fetch_token(*, flow: Flow, code: str) -> dict[str, Any]:

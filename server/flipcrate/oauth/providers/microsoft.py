@@ -32,9 +32,6 @@ MAIL_SCOPE = "Mail.Read"
 # msal adds openid, profile and offline_access.
 SCOPES = {Purpose.SIGN_IN: ["email"], Purpose.READ_MAIL: ["email", MAIL_SCOPE]}
 
-# Shared between applications, so that msal repeats its discovery request only once a day.
-http_cache: dict[str, Any] = {}
-
 
 def start_authorization(request: AuthorizationRequest) -> Authorization:
     with translate_errors():
@@ -81,7 +78,6 @@ def create_application(
         instance_discovery=False,
         token_cache=token_cache,
         http_client=mount_adapter(requests.Session()),
-        http_cache=http_cache,
     )
 
 
