@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
@@ -12,6 +14,29 @@ class OrderStatus(models.TextChoices):
     SHIPPED = "shipped"
     DELIVERED = "delivered"
     CANCELED = "canceled"
+
+
+class ReviewReason(models.TextChoices):
+    AMOUNTS = "amounts", "We couldn’t read every item and amount. Check them against the email."
+    NO_CONFIRMATION = (
+        "no_confirmation",
+        "We haven’t found the confirmation email, so items or the total may be missing.",
+    )
+    CANCELLATION = "cancellation", "We couldn’t tell which items were canceled."
+    DELIVERY = "delivery", "A package arrived, but we couldn’t tell which one."
+    SOLD_ITEMS = (
+        "sold_items",
+        "Some items were already sold or returned, so they stay in inventory.",
+    )
+
+
+class LotPolicy(models.TextChoices):
+    # The item has a lot unless it is canceled or personal.
+    AUTOMATIC = "automatic"
+    # The user added the lot of a canceled or personal item.
+    ALWAYS = "always"
+    # The user deleted the lot.
+    NEVER = "never"
 
 
 class DerivedModel(SyncedModel):
@@ -30,11 +55,13 @@ class DerivedModel(SyncedModel):
         """Save `values`, protect them from later scans, and return the changed names."""
         return self.update_fields(**values, edited_fields=sorted({*self.edited_fields, *values}))
 
-    def apply_derived_values(self, **values: object) -> list[str]:
-        """Save the `values` that the user has not edited, and return the changed names."""
-        return self.update_fields(
-            **{name: value for name, value in values.items() if name not in self.edited_fields}
-        )
+    def discard_user_edits(self, *names: str) -> None:
+        """Let the next rebuild derive the fields `names` again."""
+        self.update_fields(edited_fields=sorted(set(self.edited_fields) - set(names)))
+
+    def select_changes(self, values: dict[str, Any]) -> dict[str, Any]:
+        """Return the `values` that differ from the row's."""
+        return {name: value for name, value in values.items() if getattr(self, name) != value}
 
 
 class Order(DerivedModel):
@@ -60,15 +87,51 @@ class Order(DerivedModel):
     gift_card = models.DecimalField(null=True, blank=True, **AMOUNT_OPTIONS)
     ship_to_place = models.ForeignKey(Place, null=True, blank=True, on_delete=models.SET_NULL)
     ship_to_text = models.CharField(max_length=300, blank=True)
+    is_store_pickup = models.BooleanField(default=False)
+    # Set by each new entry of `review_reasons`; cleared by the user.
     needs_review = models.BooleanField(default=False)
-    # Why the order needs review, worded for the user.
-    review_reason = models.TextField(blank=True)
+    review_reasons = ArrayField(models.CharField(max_length=20, choices=ReviewReason), default=list)
     # Set by a cancel email; cleared when the user opens the new cancellations.
     has_new_cancellation = models.BooleanField(default=False)
     is_personal = models.BooleanField(default=False)
+    # The user added the order, so it exists without emails.
+    is_manual = models.BooleanField(default=False)
+    # The shipping emails list fewer units than were ordered.
+    has_unshipped_units = models.BooleanField(default=False)
+    alerted_cancellation_count = models.PositiveIntegerField(default=0)
+    # The user undid the cancellations in emails sent up to this time.
+    cancellations_undone_until = models.DateTimeField(null=True, blank=True)
+    # The `source_line` of each item that the user deleted.
+    deleted_lines = models.JSONField(default=list)
+    # The first email of each package without a tracking number that the user deleted.
+    deleted_package_email_ids = ArrayField(models.UUIDField(), default=list)
 
     class Meta:
         default_related_name = "orders"
+
+    @property
+    def review_reason(self) -> str:
+        return " ".join(str(ReviewReason(reason).label) for reason in self.review_reasons)
+
+
+class OrderKey(models.Model):
+    """Routes the emails about one retailer and order number to an order. It never syncs.
+
+    An edit of either field adds a key. A key outlives its order.
+    """
+
+    team = models.ForeignKey(
+        "teams.Team", on_delete=models.CASCADE, db_index=False, related_name="order_keys"
+    )
+    value = models.CharField(max_length=200)
+    order = models.ForeignKey(Order, null=True, on_delete=models.SET_NULL, related_name="keys")
+    # The user deleted the order, so no email creates it again.
+    is_deleted = models.BooleanField(default=False)
+    # The source line of each lot that outlived the order, by lot ID.
+    detached_lots = models.JSONField(default=dict)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["team", "value"], name="unique_order_key")]
 
 
 class OrderEmail(EmbeddedModel):
@@ -76,7 +139,12 @@ class OrderEmail(EmbeddedModel):
 
     synced_row_field = "source_email"
 
-    order = models.ForeignKey(Order, on_delete=models.CASCADE, related_name="email_links")
+    # Null while no order has `order_key`, as when a refund email is read first.
+    order = models.ForeignKey(
+        Order, null=True, on_delete=models.SET_NULL, related_name="email_links"
+    )
+    # Empty if the user made the link.
+    order_key = models.CharField(max_length=200, blank=True)
     source_email = models.ForeignKey(
         SourceEmail, on_delete=models.CASCADE, related_name="order_links"
     )
@@ -84,6 +152,11 @@ class OrderEmail(EmbeddedModel):
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["order", "source_email"], name="unique_order_email")
+        ]
+        indexes = [
+            models.Index(
+                fields=["order_key"], condition=models.Q(order=None), name="unmatched_order_email"
+            )
         ]
 
 
@@ -96,6 +169,22 @@ class OrderItem(DerivedModel):
     quantity = models.PositiveIntegerField()
     canceled_quantity = models.PositiveIntegerField(default=0)
     unit_price = models.DecimalField(null=True, blank=True, **AMOUNT_OPTIONS)
+    # The title, variant and SKU that the emails print. Empty if none mentions the item.
+    source_line = models.JSONField(default=dict)
+    lot_policy = models.CharField(max_length=20, choices=LotPolicy, default=LotPolicy.AUTOMATIC)
 
     class Meta:
         default_related_name = "order_items"
+
+    @property
+    def remaining_quantity(self) -> int:
+        return max(self.quantity - self.canceled_quantity, 0)
+
+
+class RetailerRule(SyncedModel):
+    """Makes personal every order that a later scan finds from `retailer`."""
+
+    retailer = models.CharField(max_length=120)
+
+    class Meta:
+        default_related_name = "retailer_rules"

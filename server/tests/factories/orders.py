@@ -3,7 +3,7 @@ from decimal import Decimal
 import factory
 from django.utils import timezone
 
-from flipcrate.orders.models import Order, OrderItem
+from flipcrate.orders.models import Order, OrderItem, RetailerRule
 from tests.factories.base import SyncedFactory
 
 
@@ -26,3 +26,10 @@ class OrderItemFactory(SyncedFactory):
 
     class Meta:
         model = OrderItem
+
+
+class RetailerRuleFactory(SyncedFactory):
+    retailer = "Target"
+
+    class Meta:
+        model = RetailerRule

@@ -1,0 +1,59 @@
+"""Moves orders and their lots according to their packages."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from django.db.models import Prefetch
+
+from flipcrate.inventory.models import InventoryItem
+from flipcrate.orders.derivation.shipments import Shipment
+from flipcrate.orders.lots import count_used_units, reconcile_lots
+from flipcrate.orders.models import Order, OrderItem, OrderStatus, ReviewReason
+from flipcrate.orders.review import assign_review_reasons
+from flipcrate.orders.write_buffer import WriteBuffer
+from flipcrate.packages.models import Package, PackageOrder
+from flipcrate.teams.models import Team
+
+
+def refresh_order_progress(*, team: Team, order_ids: Collection[UUID]) -> None:
+    if not order_ids:
+        return
+    orders = team.orders.filter(id__in=order_ids).prefetch_related(
+        Prefetch("items", OrderItem.objects.select_related("lot")),
+        Prefetch("package_links", PackageOrder.objects.select_related("package")),
+    )
+    used_counts = count_used_units(InventoryItem.objects.filter(order_item__order__in=order_ids))
+    writes = WriteBuffer()
+    for order in orders:
+        if packages := [link.package for link in order.package_links.all()]:
+            assign_shipping_times(order=order, packages=packages, writes=writes)
+        writes.assign_values(order, status=derive_status(order))
+        has_kept_units = reconcile_lots(
+            team=team, order=order, used_counts=used_counts, writes=writes
+        )
+        findings = {ReviewReason.SOLD_ITEMS: has_kept_units}
+        if order.delivered_at:
+            findings[ReviewReason.DELIVERY] = False
+        assign_review_reasons(order=order, findings=findings, writes=writes)
+    writes.flush_writes()
+
+
+def assign_shipping_times(
+    *, order: Order, packages: Sequence[Package | Shipment], writes: WriteBuffer
+) -> None:
+    shipping_times = [package.shipped_at for package in packages if package.shipped_at]
+    delivery_times = [package.delivered_at for package in packages if package.delivered_at]
+    is_delivered = len(delivery_times) == len(packages) and not order.has_unshipped_units
+    writes.assign_values(
+        order,
+        shipped_at=min(shipping_times, default=None),
+        delivered_at=max(delivery_times, default=None) if is_delivered else None,
+    )
+
+
+def derive_status(order: Order) -> OrderStatus:
+    if order.canceled_at:
+        return OrderStatus.CANCELED
+    if order.delivered_at:
+        return OrderStatus.DELIVERED
+    return OrderStatus.SHIPPED if order.shipped_at else OrderStatus.CONFIRMED
