@@ -90,14 +90,15 @@ def remove_product_title(subject: str) -> str:
 def find_body_announcement(headline: str, layout: Layout) -> Announcement | None:
     is_notice = NOTICE_SUBJECT.search(headline)
     has_shipped = LABELLED_NUMBERS.search(layout.text) or SHIPPING_HINT.search(headline)
-    if THANKS.search(headline) and not has_shipped and not is_notice:
-        return Announcement(Topic.ORDERED, headline)
+    is_thanks = THANKS.search(headline) and not is_notice
     sentences = list_opening_sentences(layout)
     announcements = list_announcements(sentences)
     if has_shipped:
         # Shipping mail also recalls that the order was placed, and lists its canceled lines.
         updates = (each for each in announcements if each.topic not in ORDER_TOPICS)
-        return next(updates, Announcement(Topic.SHIPPED, headline))
+        return next(updates, Announcement(Topic.ORDERED if is_thanks else Topic.SHIPPED, headline))
+    if is_thanks:
+        return Announcement(Topic.ORDERED, headline)
     for announcement in announcements:
         if announcement.topic is not Topic.ORDERED or not is_notice:
             return announcement

@@ -11,6 +11,7 @@ from flipcrate.parsing.headers import extract_headers, parse_headers
 from flipcrate.parsing.interpretation import interpret_layout
 from flipcrate.parsing.mime import read_layouts, read_message
 from flipcrate.parsing.results import EmailKind, ParsedEmail
+from flipcrate.parsing.titles import ELLIPSES
 
 logger = logging.getLogger(__name__)
 
@@ -44,7 +45,7 @@ def interpret_message(raw_message: bytes, received_at: datetime | None) -> Parse
 
 def is_complete(email: ParsedEmail) -> bool:
     """Return whether the plain-text body can add nothing to this reading of the HTML body."""
-    if email.event and not email.shipments:
+    if (email.event and not email.shipments) or has_truncated_title(email):
         return False
     has_certain_orders = all(order.items and not order.needs_review for order in email.orders)
     return email.is_carrier_notice or (bool(email.orders) and has_certain_orders)
@@ -57,4 +58,9 @@ def rank_reading(email: ParsedEmail) -> tuple[bool, ...]:
         not any(order.needs_review for order in email.orders),
         any(order.items for order in email.orders),
         any(order.total is not None for order in email.orders),
+        not has_truncated_title(email),
     )
+
+
+def has_truncated_title(email: ParsedEmail) -> bool:
+    return any(item.title.endswith(ELLIPSES) for order in email.orders for item in order.items)

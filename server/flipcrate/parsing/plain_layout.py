@@ -12,6 +12,7 @@ BODY_DEPTH, PARAGRAPH_DEPTH, ROW_DEPTH = range(3)
 WRAPPED_LINE_LENGTHS = range(62, 79)
 
 URL = re.compile(r"https?://[^\s<>()\[\]]+")
+IMAGE = re.compile(r"\[(?:image|cid):[^\[\]]{0,400}\]")
 QUOTE_PREFIX = re.compile(r"^[> ]+")
 # What remains of Markdown and of links once their URLs are removed.
 LINK_TEXT = re.compile(r"\[([^\[\]]*)\]\( *\)")
@@ -23,7 +24,7 @@ COLUMN_GAP = re.compile(r"\t| {3,}| {2}(?=[-$£€\d])|(?<=\d) {2}|\.{4,}")
 def read_plain_text(text: str) -> Layout:
     lines: list[Line] = []
     previous_row = ""
-    for raw_row in URL.sub("", text).splitlines():
+    for raw_row in IMAGE.sub("", URL.sub("", text)).splitlines():
         row = remove_decoration(raw_row.strip()[:MAX_LINE_LENGTH])
         cells = split_cells(row)
         if cells:

@@ -53,11 +53,8 @@ def reconcile_items(
             line_totals = [reading.compute_line_total(listing) for listing in selection]
             if matches_summary(sum(line_totals, ZERO), summary):
                 return Reconciliation(tuple(map(create_item, selection, line_totals)), True)
-    items = [
-        create_item(listing, find_certain_line_total(listing, prints_unit_prices))
-        for listing in likely_listings
-    ]
-    return Reconciliation(tuple(items), False)
+    certain_totals = [find_certain_line_total(each, prints_unit_prices) for each in likely_listings]
+    return Reconciliation(tuple(map(create_item, likely_listings, certain_totals)), False)
 
 
 def matches_exactly(line_sum: Decimal, summary: Summary) -> bool:

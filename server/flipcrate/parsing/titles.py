@@ -2,13 +2,14 @@
 
 from collections.abc import Sequence
 
-from flipcrate.parsing.text import make_comparison_key
+from flipcrate.parsing.text import compile_pattern, make_comparison_key
 from flipcrate.parsing.tokens import Token, TokenType
-from flipcrate.parsing.wording import MAX_TITLE_LENGTH, is_variant, list_words
+from flipcrate.parsing.wording import MAX_TITLE_LENGTH, is_sentence, is_variant, list_words
 
+ORDER_WORDING = compile_pattern(r"\b(?:order|tracking|items|qty|quantity|description|total)\b")
 ELLIPSES = ("...", "…")
 MIN_IMAGE_MATCH_LENGTH = 8
-MAX_CANDIDATE_COUNT = 4
+MAX_CANDIDATE_COUNT = 6
 # More words than this make a line no more likely to be the title.
 TYPICAL_TITLE_WORD_COUNT = 5
 
@@ -31,13 +32,22 @@ def find_title_index(head: Sequence[Token], first_detail: Token) -> int:
     # The item's container is the smallest one around its first detail and the nearest name.
     depths = [token.line.shared_depth for token in (*head, first_detail)]
     container_depth = min(depths[nearest_index + 1 :])
+    start = nearest_index
+    while start > 0 and depths[start] >= container_depth and is_part_of_item(head[start - 1]):
+        start -= 1
     candidates = [
         index
         for index in indexes[-MAX_CANDIDATE_COUNT:]
-        if min(depths[index + 1 :]) >= container_depth or matches_image(head[index])
+        if index >= start or matches_image(head[index])
     ]
     scores = {index: score_title(head[index], index - 1 not in candidates) for index in candidates}
     return max(reversed(candidates), key=scores.__getitem__)
+
+
+def is_part_of_item(token: Token) -> bool:
+    return token.type is not TokenType.NOTE or not (
+        is_sentence(token.text) or ORDER_WORDING.search(token.text)
+    )
 
 
 def score_title(token: Token, is_first: bool) -> float:

@@ -33,7 +33,7 @@ PACKAGE = r"(?:package|parcel|shipment|delivery)"
 
 # The first topic that matches decides.
 TOPIC_PHRASES = {
-    Topic.UNRELATED: rf"""
+    Topic.UNRELATED: r"""
         \byou(?:'ve| have)?(?: just)? (?:sold|made (?:a|the) sale)|\b(?:just|item|has) sold\b(?! out| by)
         |\bsale confirmation|\byour (?:sale|buyer|payout|earnings|listing)\b|^sold\b(?:[,:!]| -)
         |\b(?:have|received|got) a new order|\] ?:? ?new (?:customer )?order|\border \S+ placed by\b
@@ -68,7 +68,7 @@ TOPIC_PHRASES = {
     """,
     Topic.DELIVERED: rf"""
         (?<!being )(?<!get it )(?<!\bbe )\bdelivered\b|(?<!^just )\barrived\b(?! (?:at|in) (?!your))
-        |\b(?:it's|(?:order|{PACKAGE}) is|items are) here\b|\bdelivery (?:confirmation|complete)
+        |\b(?:it's|(?:order|{PACKAGE}) is|items are) here\b|(?<!the )(?<!\ba )\bdelivery (?:confirmation|complete)
         |\bwas left (?:at|in|on|near|with)\b|\bwurde zugestellt|\ba été livré|\b(?:sido|fue) entregado
     """,
     Topic.OUT_FOR_DELIVERY: r"""
