@@ -104,6 +104,10 @@ CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "queue-due-polls": {
+        "task": "flipcrate.packages.tasks.queue_due_polls",
+        "schedule": timedelta(minutes=1),
+    },
     "queue-due-scans": {
         "task": "flipcrate.inboxes.tasks.queue_due_scans",
         "schedule": timedelta(minutes=1),
