@@ -102,6 +102,9 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 # Celery
 
 CELERY_BROKER_URL = REDIS_URL
+# While Redis is down, a request that queues a task must not wait for it.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
+CELERY_TASK_ROUTES = {"flipcrate.inboxes.tasks.scan_all_mail": {"queue": "backfill"}}
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
