@@ -1,0 +1,59 @@
+import { automation, devClient } from "./automation";
+import { useControls } from "./controls";
+import { TEST_LOGINS } from "./testLogins";
+
+const CONTROL_LABELS = {
+    isOffline: "Go offline",
+    isCameraDenied: "Deny the camera",
+    isNotificationDenied: "Deny notifications",
+};
+
+const Panel = () => {
+    const controls = useControls();
+    return (
+        <>
+            <fieldset>
+                <legend>Test logins</legend>
+                {Object.entries(TEST_LOGINS).map(([role, email]) => (
+                    <button
+                        key={role}
+                        onClick={() => automation.signIn({ email })}
+                    >
+                        Sign in as {role}
+                    </button>
+                ))}
+            </fieldset>
+            <fieldset>
+                <legend>Demo mailbox</legend>
+                <button
+                    onClick={() =>
+                        devClient.post(
+                            `/mailboxes/${TEST_LOGINS.owner}/next-email`,
+                        )
+                    }
+                >
+                    Deliver the next email
+                </button>
+            </fieldset>
+            <fieldset>
+                <legend>Phone</legend>
+                {Object.entries(CONTROL_LABELS).map(([name, label]) => (
+                    <label key={name}>
+                        <input
+                            type="checkbox"
+                            checked={controls[name]}
+                            onChange={event =>
+                                useControls.setState({
+                                    [name]: event.target.checked,
+                                })
+                            }
+                        />{" "}
+                        {label}
+                    </label>
+                ))}
+            </fieldset>
+        </>
+    );
+};
+
+export default Panel;

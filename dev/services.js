@@ -1,0 +1,20 @@
+import { clipboard } from "./standIns/clipboard";
+import { openConnection } from "./standIns/connection";
+import DatePicker from "./standIns/DatePicker";
+import { fileSharing } from "./standIns/fileSharing";
+import { network } from "./standIns/network";
+
+const apiPort =
+    new URLSearchParams(window.location.search).get("apiPort") ?? 8000;
+
+export const previewServices = {
+    apiUrl: `http://127.0.0.1:${Number(apiPort)}`,
+    clipboard,
+    DatePicker,
+    fileSharing,
+    haptics: { signalSuccess() {} },
+    network,
+    openConnection,
+    preferenceStorage: localStorage,
+    secureStorage: localStorage,
+};

@@ -1,0 +1,38 @@
+import { foundationScreens } from "./foundation";
+
+/**
+ * @typedef {object} Screen A screen or sheet that the screenshots and the screen checks visit.
+ * @property {string} name
+ * @property {string | null} [role] The demo team's login: "owner" by default, null for signed out.
+ * @property {string} [route]
+ * @property {object} [params]
+ * @property {string} [paramsQuery] SQL whose first row is added to `params`.
+ * @property {Function} [prepare] Receives the phone after `route` has opened.
+ * @property {boolean} [hasEmptyState] Whether to capture it for a new team too.
+ * @property {boolean} [hasQuery] Whether it has loading and failed states.
+ */
+
+/** @type {Screen[]} */
+export const screens = [...foundationScreens];
+
+export async function openScreen(
+    phone,
+    { route, params, paramsQuery, prepare },
+) {
+    if (route) {
+        const [row] = paramsQuery
+            ? await phone.callPreview("executeSql", paramsQuery)
+            : [{}];
+        if (!row) {
+            throw new Error(`paramsQuery of route=${route} matched no row`);
+        }
+        await phone.callPreview("openRoute", {
+            name: route,
+            params: { ...params, ...row },
+        });
+    }
+    await prepare?.(phone);
+    await phone.page
+        .getByRole("progressbar", { name: "Loading" })
+        .waitFor({ state: "hidden" });
+}

@@ -1,0 +1,64 @@
+// `npm run screenshots` writes build/screenshots/<screen>/<state>-<color scheme>-<width>.png.
+import { openScreen, screens } from "./screens";
+import { test } from "./support/test";
+
+const VIEWPORTS = [
+    { width: 320, height: 568 },
+    { width: 390, height: 844 },
+];
+const ANIMATION_DURATION_MS = 700;
+
+async function captureState({ page }, screenName, state) {
+    for (const viewport of VIEWPORTS) {
+        await page.setViewportSize(viewport);
+        for (const colorScheme of ["dark", "light"]) {
+            await page.emulateMedia({ colorScheme });
+            await page.waitForTimeout(ANIMATION_DURATION_MS);
+            await page.screenshot({
+                path: `build/screenshots/${screenName}/${state}-${colorScheme}-${viewport.width}.png`,
+            });
+        }
+    }
+}
+
+async function captureTeamStates(phone, { name, hasQuery }) {
+    await phone.callPreview("setPreferences", { isMasked: true });
+    await captureState(phone, name, "masked");
+    await phone.callPreview("setPreferences", { isMasked: false });
+
+    if (hasQuery) {
+        await phone.setControls({ isDatabaseStalled: true });
+        await phone.callPreview("resetQueries");
+        await captureState(phone, name, "loading");
+        await phone.setControls({
+            isDatabaseStalled: false,
+            isDatabaseFailing: true,
+        });
+        await captureState(phone, name, "failed");
+        await phone.setControls({ isDatabaseFailing: false });
+        await phone.callPreview("resetQueries");
+    }
+
+    await phone.setControls({ isOffline: true });
+    await captureState(phone, name, "offline");
+    await phone.setControls({ isOffline: false });
+}
+
+for (const screen of screens) {
+    test(`${screen.name} screenshots`, async ({ phone }) => {
+        const isSignedIn = screen.role !== null;
+        if (isSignedIn) {
+            await phone.signInToDemoTeam(screen.role);
+        }
+        await openScreen(phone, screen);
+        await captureState(phone, screen.name, "data");
+        if (isSignedIn) {
+            await captureTeamStates(phone, screen);
+        }
+        if (screen.hasEmptyState) {
+            await phone.signIn();
+            await openScreen(phone, screen);
+            await captureState(phone, screen.name, "empty");
+        }
+    });
+}

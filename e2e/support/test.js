@@ -1,0 +1,21 @@
+import { test as baseTest, expect } from "@playwright/test";
+import { openPhone } from "./phone";
+
+export { expect };
+
+export const test = baseTest.extend({
+    /** The signed-out preview. An uncaught exception in it fails the test. */
+    phone: async ({ page }, runTest) => {
+        const uncaughtErrors = [];
+        page.on("pageerror", error => uncaughtErrors.push(error.stack));
+        await runTest(await openPhone(page));
+        expect(uncaughtErrors).toEqual([]);
+    },
+
+    /** Another device, with its own storage. */
+    secondPhone: async ({ browser }, runTest) => {
+        const context = await browser.newContext();
+        await runTest(await openPhone(await context.newPage()));
+        await context.close();
+    },
+});

@@ -1,0 +1,5 @@
+import createSyncTables from "./01-sync";
+import createPlaces from "./02-places";
+
+// Each migration is a list of SQL statements. Append new ones; never change a released one.
+export const migrations = [createSyncTables, createPlaces];

@@ -1,0 +1,17 @@
+import { placesTable } from "./places";
+
+/**
+ * @typedef {object} Table One synced entity.
+ * @property {string} name The entity's name in the API, and its SQLite table.
+ * @property {string} noun What the user calls one row.
+ * @property {object} columns Column types by field name, without `id`.
+ * @property {object} [derivedColumns] By column name, a function that computes it from the row.
+ * @property {Function} [beforeCommit] Runs once in each transaction that wrote the table.
+ */
+
+/** @type {Table[]} */
+export const tables = [placesTable];
+
+export function getTable(entity) {
+    return tables.find(table => table.name === entity);
+}

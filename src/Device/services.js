@@ -1,0 +1,18 @@
+import { clipboard } from "./clipboard";
+import { openConnection } from "./connection";
+import DatePicker from "./DatePicker";
+import { fileSharing } from "./fileSharing";
+import { haptics } from "./haptics";
+import { network } from "./network";
+import { preferenceStorage, secureStorage } from "./storage";
+
+export const deviceServices = {
+    clipboard,
+    DatePicker,
+    fileSharing,
+    haptics,
+    network,
+    openConnection,
+    preferenceStorage,
+    secureStorage,
+};

@@ -1,0 +1,18 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import * as Keychain from "react-native-keychain";
+
+export const preferenceStorage = createAsyncStorage("flipcrate");
+
+export const secureStorage = {
+    async getItem(key) {
+        const entry = await Keychain.getGenericPassword({ service: key });
+        return entry ? entry.password : null;
+    },
+    async setItem(key, value) {
+        await Keychain.setGenericPassword(key, value, {
+            service: key,
+            // Background fetch reads the session while the phone is locked.
+            accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        });
+    },
+};

@@ -1,0 +1,77 @@
+import { View } from "react-native";
+import AppText from "../Components/AppText";
+import Icon from "../Components/Icon";
+import Touchable from "../Components/Touchable";
+import { createThemedStyles } from "../Config/theme";
+import { spacing } from "../Config/tokens";
+import { routeIcons } from "./menuGroups";
+
+const TabBar = ({ state, navigation, insets }) => {
+    const styles = useStyles();
+    return (
+        <View
+            role="tablist"
+            style={[
+                styles.bar,
+                { paddingBottom: Math.max(insets.bottom, spacing.xs) },
+            ]}
+        >
+            {state.routes.map(({ name, params }, index) => {
+                const isSelected = index === state.index;
+                const color = isSelected ? "link" : "textSecondary";
+                return (
+                    <Touchable
+                        key={name}
+                        role="tab"
+                        aria-selected={isSelected}
+                        onPress={() => navigation.navigate(name, params)}
+                        style={styles.tab}
+                    >
+                        <View
+                            style={[
+                                styles.indicator,
+                                isSelected && styles.selectedIndicator,
+                            ]}
+                        >
+                            <Icon
+                                icon={routeIcons[name]}
+                                color={color}
+                                size={22}
+                            />
+                        </View>
+                        <AppText
+                            variant="micro"
+                            weight={isSelected ? "semiBold" : "medium"}
+                            color={color}
+                            maxFontSizeMultiplier={1.15}
+                        >
+                            {name}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+};
+
+export default TabBar;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    bar: {
+        flexDirection: "row",
+        paddingTop: 6,
+        borderTopWidth: 1,
+        borderTopColor: colors.divider,
+        backgroundColor: colors.surface,
+    },
+    tab: { flex: 1, alignItems: "center", gap: spacing.xxs },
+    indicator: {
+        alignItems: "center",
+        justifyContent: "center",
+        width: 56,
+        height: 30,
+        borderRadius: 15,
+        overflow: "hidden",
+    },
+    selectedIndicator: { backgroundColor: colors.infoTint },
+}));

@@ -1,0 +1,18 @@
+import { MANAGER_ROLES } from "../Domain/roles";
+import { onboardingRoutes } from "../Screens/onboarding/routes";
+import { placeRoutes } from "../Screens/places/routes";
+import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
+import { dashboardRoutes } from "../Screens/dashboard/routes";
+
+// A route is { name, component, roles?, MenuBadge? }. `roles` defaults to owners and helpers;
+// `MenuBadge` is a component shown beside its drawer entry.
+const routes = [
+    ...dashboardRoutes,
+    ...onboardingRoutes,
+    ...placeRoutes,
+    ...rejectedEditRoutes,
+];
+
+export function listRoutes(role) {
+    return routes.filter(({ roles = MANAGER_ROLES }) => roles.includes(role));
+}

@@ -1,0 +1,3 @@
+import DashboardScreen from "./DashboardScreen";
+
+export const dashboardRoutes = [{ name: "Home", component: DashboardScreen }];

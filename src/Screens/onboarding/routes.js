@@ -1,0 +1,5 @@
+import OnboardingScreen from "./OnboardingScreen";
+
+export const onboardingRoutes = [
+    { name: "Onboarding", component: OnboardingScreen },
+];

@@ -1,0 +1,163 @@
+import { useNavigation } from "@react-navigation/native";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import Clock from "lucide-react-native/icons/clock";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useApiMutation } from "../../Api/hooks";
+import { sendSignInCode, verifySignInCode } from "../../Api/session";
+import AppText from "../../Components/AppText";
+import Button from "../../Components/Button";
+import FieldError from "../../Components/forms/FieldError";
+import Icon from "../../Components/Icon";
+import IconButton from "../../Components/IconButton";
+import HeroLayout from "../../Components/layout/HeroLayout";
+import TextButton from "../../Components/TextButton";
+import { showToast } from "../../Components/toasts";
+import { spacing } from "../../Config/tokens";
+import { getDeviceTimeZone } from "../../Domain/dates";
+import { useSessionStore } from "../../stores/sessionStore";
+import CodeInput, { CODE_LENGTH } from "./CodeInput";
+
+const RESEND_DELAY_SECONDS = 30;
+
+const ResendButton = ({ email, onResend }) => {
+    const [remainingSeconds, setRemainingSeconds] =
+        useState(RESEND_DELAY_SECONDS);
+    const resending = useApiMutation(sendSignInCode, {
+        onSuccess() {
+            setRemainingSeconds(RESEND_DELAY_SECONDS);
+            showToast("We sent a new code");
+            onResend();
+        },
+    });
+
+    useEffect(() => {
+        if (remainingSeconds > 0) {
+            const timer = setTimeout(
+                () => setRemainingSeconds(remainingSeconds - 1),
+                1000,
+            );
+            return () => clearTimeout(timer);
+        }
+    }, [remainingSeconds]);
+
+    if (remainingSeconds > 0) {
+        return (
+            <AppText variant="label" color="textSecondary">
+                Resend in 0:{String(remainingSeconds).padStart(2, "0")}
+            </AppText>
+        );
+    }
+    return (
+        <TextButton
+            label="Resend code"
+            disabled={resending.isPending}
+            onPress={() => resending.mutate({ email })}
+        />
+    );
+};
+
+const CodeEntryScreen = ({ route }) => {
+    const { email } = route.params;
+    const navigation = useNavigation();
+    const startSession = useSessionStore(state => state.startSession);
+    const inputRef = useRef(null);
+    const [typedCode, setTypedCode] = useState("");
+    const verification = useApiMutation(verifySignInCode, {
+        onSuccess: startSession,
+        isErrorHandled: error => Boolean(error.fields?.code),
+    });
+    const errorMessage = verification.error?.fields?.code;
+
+    const verifyCode = code =>
+        verification.mutate({ email, code, timeZone: getDeviceTimeZone() });
+
+    const clearCode = () => {
+        inputRef.current.clear();
+        setTypedCode("");
+        verification.reset();
+    };
+
+    return (
+        <HeroLayout
+            hero={
+                <View style={styles.hero}>
+                    <View style={styles.backButton}>
+                        <IconButton
+                            icon={ArrowLeft}
+                            label="Back"
+                            onPress={navigation.goBack}
+                        />
+                    </View>
+                    <AppText
+                        role="heading"
+                        variant="headline"
+                        color="onPrimary"
+                    >
+                        Check your email
+                    </AppText>
+                    <AppText color="onPrimary">
+                        {"Enter the 6-digit code we sent to\n"}
+                        <AppText weight="semiBold" color="onPrimary">
+                            {email}
+                        </AppText>
+                    </AppText>
+                </View>
+            }
+        >
+            <CodeInput
+                ref={inputRef}
+                onTextChange={setTypedCode}
+                onFilled={verifyCode}
+            />
+            {errorMessage ? (
+                <FieldError message={errorMessage} />
+            ) : (
+                <View style={styles.hint}>
+                    <Icon icon={Clock} size={14} />
+                    <AppText variant="caption" color="textSecondary">
+                        The code works for 10 minutes
+                    </AppText>
+                </View>
+            )}
+            <Button
+                label="Continue"
+                isDisabled={typedCode.length < CODE_LENGTH}
+                isLoading={verification.isPending}
+                onPress={() => verifyCode(typedCode)}
+                style={styles.continueButton}
+            />
+            <View style={styles.links}>
+                <ResendButton email={email} onResend={clearCode} />
+                <TextButton
+                    label="Use another email"
+                    onPress={navigation.goBack}
+                />
+            </View>
+        </HeroLayout>
+    );
+};
+
+export default CodeEntryScreen;
+
+const styles = StyleSheet.create({
+    hero: { gap: 6 },
+    backButton: {
+        alignSelf: "flex-start",
+        marginLeft: -spacing.md,
+        marginTop: -spacing.md,
+    },
+    hint: {
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "center",
+        gap: 6,
+    },
+    continueButton: { marginTop: spacing.lg },
+    links: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "space-between",
+    },
+});

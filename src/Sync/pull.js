@@ -1,0 +1,35 @@
+import { fetchPage } from "../Api/sync";
+import { removeAllRows } from "../Database/rows";
+import { tables } from "../Database/tables";
+import { getCurrentInstant } from "../Domain/dates";
+import { storeServerRows } from "./serverRows";
+
+/** Fetches the next page, stores it together with its cursor, and returns it. */
+export async function pullPage({ database, apiClient, teamId }) {
+    const [{ cursor }] = await database.execute("SELECT cursor FROM syncState");
+    const page = await fetchPage(apiClient, { teamId, cursor });
+    await database.runTransaction(transaction => storePage(transaction, page));
+    return page;
+}
+
+async function storePage(transaction, page) {
+    for (const table of tables) {
+        if (page.requiresFullSync) {
+            await removeAllRows(transaction, table);
+        }
+        if (table.name in page.changes) {
+            await storeServerRows(transaction, table, {
+                rows: page.changes[table.name],
+                deletedIds: page.deletions[table.name] ?? [],
+            });
+        }
+    }
+    await transaction.execute(
+        "UPDATE syncState SET cursor = ?, isComplete = ?, lastSyncedAt = coalesce(?, lastSyncedAt)",
+        [
+            page.cursor,
+            Number(!page.hasMore),
+            page.hasMore ? null : getCurrentInstant(),
+        ],
+    );
+}

@@ -1,0 +1,43 @@
+import { useEffect } from "react";
+import { useServices } from "../Config/services";
+import { useSessionStore } from "../stores/sessionStore";
+import { useSyncStore } from "../stores/syncStore";
+import { subscribeToForeground } from "./foreground";
+import { connectLiveUpdates } from "./liveUpdates";
+
+const RETRY_INTERVAL_MS = 20_000;
+
+function getSubscription() {
+    const { tokens, teamId } = useSessionStore.getState();
+    return { accessToken: tokens?.accessToken, teamId };
+}
+
+/** Syncs at start, on reconnect, on foreground, on WebSocket messages and after a failure. */
+export function useSyncTriggers() {
+    const { apiUrl, network, syncEngine } = useServices();
+    const isConnected = useSyncStore(state => state.isConnected);
+    const hasFailed = useSyncStore(state => state.error !== null);
+    const { synchronize } = syncEngine;
+
+    useEffect(() => {
+        if (isConnected) {
+            synchronize();
+            const { openSocket } = network;
+            return connectLiveUpdates({
+                apiUrl,
+                openSocket,
+                getSubscription,
+                synchronize,
+            });
+        }
+    }, [apiUrl, isConnected, network, synchronize]);
+
+    useEffect(() => subscribeToForeground(synchronize), [synchronize]);
+
+    useEffect(() => {
+        if (isConnected && hasFailed) {
+            const timer = setInterval(synchronize, RETRY_INTERVAL_MS);
+            return () => clearInterval(timer);
+        }
+    }, [hasFailed, isConnected, synchronize]);
+}

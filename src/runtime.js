@@ -1,0 +1,68 @@
+import { QueryClient } from "@tanstack/react-query";
+import { createApiClient } from "./Api/client";
+import { useCapabilitiesStore } from "./stores/capabilitiesStore";
+import { persistStore } from "./stores/persistStore";
+import { usePreferencesStore } from "./stores/preferencesStore";
+import { useSessionStore } from "./stores/sessionStore";
+import { useSyncStore } from "./stores/syncStore";
+import { followSession } from "./Sync/replica";
+
+let runtimePromise = null;
+
+/**
+ * Restores the stores and opens the signed-in team's replica, once per process, so that the screens
+ * and background fetch share one database connection. Resolves to { services, stop }.
+ */
+export function startRuntime(adapters) {
+    runtimePromise ??= createRuntime(adapters).catch(error => {
+        runtimePromise = null;
+        throw error;
+    });
+    return runtimePromise;
+}
+
+export async function stopRuntime() {
+    const runtime = await runtimePromise;
+    runtimePromise = null;
+    runtime?.stop();
+}
+
+async function createRuntime(adapters) {
+    const { apiUrl, network, preferenceStorage, secureStorage } = adapters;
+    const services = {
+        ...adapters,
+        apiClient: createApiClient({
+            apiUrl,
+            httpAdapter: network.httpAdapter,
+            getSession: useSessionStore.getState,
+        }),
+        // react-query would otherwise pause SQLite queries while the phone is offline.
+        queryClient: new QueryClient({
+            defaultOptions: {
+                queries: { networkMode: "always", retry: false },
+                mutations: { networkMode: "always" },
+            },
+        }),
+    };
+
+    const unsubscribers = await Promise.all([
+        persistStore(useSessionStore, secureStorage, "session"),
+        persistStore(usePreferencesStore, preferenceStorage, "preferences"),
+        persistStore(useCapabilitiesStore, preferenceStorage, "capabilities"),
+    ]);
+    unsubscribers.push(
+        network.subscribe(isConnected =>
+            useSyncStore.setState({ isConnected }),
+        ),
+        await followSession(services),
+    );
+
+    function stop() {
+        unsubscribers.forEach(unsubscribe => unsubscribe());
+        useSyncStore.getState().replica?.syncEngine.stop();
+        useSyncStore.setState(useSyncStore.getInitialState());
+        services.queryClient.clear();
+    }
+
+    return { services, stop };
+}

@@ -1,0 +1,11 @@
+import { create } from "zustand";
+
+/** This phone's settings. They outlast a sign-out. */
+export const usePreferencesStore = create(set => ({
+    isMasked: false,
+    // "system", "light" or "dark".
+    appearance: "system",
+
+    toggleMasking: () => set(state => ({ isMasked: !state.isMasked })),
+    setAppearance: appearance => set({ appearance }),
+}));

@@ -1,0 +1,36 @@
+import { TextInput } from "react-native";
+import { createConnectionOpener } from "./database";
+import { createHttpAdapter } from "./http";
+import { createMemoryStorage } from "./storage";
+
+/** Choose a value with fireEvent.changeText on the label "Selected date" or "Selected time". */
+const DatePicker = ({ mode, onSelect, onClose }) => (
+    <TextInput
+        aria-label={`Selected ${mode}`}
+        onChangeText={value => {
+            onClose();
+            onSelect(value);
+        }}
+    />
+);
+
+export function createTestServices(handlers) {
+    return {
+        apiUrl: "https://api.example.com",
+        clipboard: {
+            readText: jest.fn(async () => ""),
+            writeText: jest.fn(async () => {}),
+        },
+        DatePicker,
+        fileSharing: { shareFiles: jest.fn(async () => {}) },
+        haptics: { signalSuccess: jest.fn() },
+        network: {
+            httpAdapter: createHttpAdapter(handlers),
+            openSocket: () => ({ close() {} }),
+            subscribe: () => () => {},
+        },
+        openConnection: createConnectionOpener(),
+        preferenceStorage: createMemoryStorage(),
+        secureStorage: createMemoryStorage(),
+    };
+}

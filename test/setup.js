@@ -1,0 +1,11 @@
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+
+setUpTests();
+configure({ asyncUtilTimeout: 5000 });
