@@ -8,7 +8,13 @@ const VIEWPORTS = [
 ];
 const ANIMATION_DURATION_MS = 700;
 
+// A comma-separated list that limits the captured states.
+const selectedStates = process.env.SCREENSHOT_STATES?.split(",");
+
 async function captureState({ page }, screenName, state) {
+    if (selectedStates && !selectedStates.includes(state)) {
+        return;
+    }
     for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
         for (const colorScheme of ["dark", "light"]) {
