@@ -56,7 +56,7 @@ def reconcile_items(
 
 def pair_items(*, order: Order, lines: Sequence[Line]) -> dict[int, OrderItem | None]:
     """Return the existing item of each line index, or None if the user deleted it."""
-    items = list(order.items.all())
+    items = sorted(order.items.all(), key=lambda item: item.line_index)
     candidates: list[OrderItem | None] = [*items, *(None for _ in order.deleted_lines)]
     products = [*map(get_source_product, items), *(Line(**line) for line in order.deleted_lines)]
     items_by_line = {

@@ -11,7 +11,7 @@ from flipcrate.orders.lots import count_used_units, reconcile_lots
 from flipcrate.orders.models import Order, OrderItem, OrderStatus, ReviewReason
 from flipcrate.orders.review import assign_review_reasons
 from flipcrate.orders.write_buffer import WriteBuffer
-from flipcrate.packages.models import Package, PackageOrder
+from flipcrate.packages.models import Package
 from flipcrate.teams.models import Team
 
 
@@ -20,7 +20,7 @@ def refresh_order_progress(*, team: Team, order_ids: Collection[UUID]) -> None:
         return
     orders = team.orders.filter(id__in=order_ids).prefetch_related(
         Prefetch("items", OrderItem.objects.select_related("lot")),
-        Prefetch("package_links", PackageOrder.objects.select_related("package")),
+        "package_links__package",
     )
     used_counts = count_used_units(InventoryItem.objects.filter(order_item__order__in=order_ids))
     writes = WriteBuffer()

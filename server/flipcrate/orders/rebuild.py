@@ -13,7 +13,7 @@ from flipcrate.orders.detached_lots import reattach_lots
 from flipcrate.orders.details import assign_details
 from flipcrate.orders.emails import list_order_messages
 from flipcrate.orders.items import reconcile_items
-from flipcrate.orders.models import Order, OrderEmail, OrderItem
+from flipcrate.orders.models import Order, OrderEmail
 from flipcrate.orders.progress import assign_shipping_times, refresh_order_progress
 from flipcrate.orders.write_buffer import WriteBuffer
 from flipcrate.packages.reconciliation import PackageReconciler
@@ -77,7 +77,7 @@ def load_orders(team: Team, order_ids: Collection[UUID]) -> list[Order]:
         team.orders.filter(id__in=order_ids).prefetch_related(
             Prefetch("email_links", email_links),
             "email_links__source_email__inbox",
-            Prefetch("items", OrderItem.objects.order_by("line_index")),
+            "items",
             "package_links",
             "tracking_events",
         )

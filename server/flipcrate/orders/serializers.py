@@ -131,7 +131,7 @@ class SourceEmailSerializer(SyncedSerializer):
         return attrs
 
     def get_retailer(self, email: SourceEmail) -> str:
-        return email.parsed_email.retailer or ""
+        return email.parsed_email.retailer or email.parsed_email.headers.sender_name
 
     def get_order_number(self, email: SourceEmail) -> str:
         return next((order.order_number for order in email.parsed_email.orders), "")

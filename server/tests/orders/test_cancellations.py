@@ -98,6 +98,14 @@ def test_row_that_fits_several_lines_or_none_cancels_nothing_and_needs_review(te
     assert list_alert_kinds(team) == ["cancellation"]
 
 
+def test_partial_cancellation_with_unread_lines_cancels_nothing_and_needs_review(team):
+    scan_emails(team, build_confirmation(), build_cancellation(needs_review=True))
+
+    order = team.orders.get()
+    assert (order.status, order.needs_review) == ("confirmed", True)
+    assert list_alert_kinds(team) == ["cancellation"]
+
+
 def test_rows_without_sizes_cancel_every_size_when_they_cover_all(team):
     row = ParsedItem(title="Air Max 270")
 

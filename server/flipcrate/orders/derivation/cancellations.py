@@ -31,13 +31,16 @@ def derive_cancellation(messages: Sequence[Message], lines: Sequence[Line]) -> C
     cancellation = Cancellation()
     for message in messages:
         rows = list_canceled_rows(message)
-        if not rows and message.email.kind == EmailKind.CANCEL:
+        names_no_lines = not rows and message.email.kind == EmailKind.CANCEL
+        # With `needs_review`, the email cancels only some lines and the parser could not read them.
+        if names_no_lines and not message.order.needs_review:
             cancellation.is_whole_order = True
             cancellation.messages.append(message)
             break
 
         match = match_rows(rows, lines)
-        has_new_ambiguity = match.is_ambiguous and rows not in cancellation.ambiguous_rows
+        is_ambiguous = names_no_lines or match.is_ambiguous
+        has_new_ambiguity = is_ambiguous and rows not in cancellation.ambiguous_rows
         if has_new_ambiguity:
             cancellation.ambiguous_rows.add(rows)
         if has_new_ambiguity or match.unit_counts - cancellation.unit_counts:
