@@ -1,4 +1,5 @@
 from dev.demo.inboxes import seed_inboxes
+from dev.demo.orders import seed_order_mail, seed_orders
 from dev.demo.places import seed_places
 from dev.logins import DEMO_TIME_ZONE, OWNER_EMAIL
 from flipcrate.accounts.models import User
@@ -16,4 +17,6 @@ def seed_demo_team() -> None:
     team.save(update_fields=["plan", "plan_period"])
 
     seed_places(team=team)
+    seed_order_mail()
     seed_inboxes(team=team)
+    seed_orders(team=team)
