@@ -3,6 +3,7 @@ import { openConnection } from "./standIns/connection";
 import DatePicker from "./standIns/DatePicker";
 import { fileSharing } from "./standIns/fileSharing";
 import { network } from "./standIns/network";
+import { systemBrowser } from "./standIns/systemBrowser";
 
 const apiPort =
     new URLSearchParams(window.location.search).get("apiPort") ?? 8000;
@@ -17,4 +18,5 @@ export const previewServices = {
     openConnection,
     preferenceStorage: localStorage,
     secureStorage: localStorage,
+    systemBrowser,
 };

@@ -32,5 +32,10 @@ export function createTestServices(handlers) {
         openConnection: createConnectionOpener(),
         preferenceStorage: createMemoryStorage(),
         secureStorage: createMemoryStorage(),
+        systemBrowser: {
+            openConsentPage: jest.fn(
+                async () => "flipcrate://oauth?returnCode=return-1",
+            ),
+        },
     };
 }

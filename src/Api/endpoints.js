@@ -1,6 +1,12 @@
 export const endpoints = {
     capabilities: "/capabilities",
     currentUser: "/me",
+    inbox: id => `/inboxes/${id}`,
+    inboxAction: (id, action) => `/inboxes/${id}/${action}`,
+    inboxes: "/inboxes",
+    inboxesScan: "/inboxes/scan",
+    oauthInbox: step => `/oauth/inbox/${step}`,
+    oauthSignIn: step => `/oauth/sign-in/${step}`,
     refreshTokens: "/auth/refresh",
     sendCode: "/auth/code",
     signOut: "/auth/sign-out",

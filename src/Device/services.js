@@ -5,6 +5,7 @@ import { fileSharing } from "./fileSharing";
 import { haptics } from "./haptics";
 import { network } from "./network";
 import { preferenceStorage, secureStorage } from "./storage";
+import { systemBrowser } from "./systemBrowser";
 
 export const deviceServices = {
     clipboard,
@@ -15,4 +16,5 @@ export const deviceServices = {
     openConnection,
     preferenceStorage,
     secureStorage,
+    systemBrowser,
 };

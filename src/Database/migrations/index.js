@@ -1,5 +1,6 @@
 import createSyncTables from "./01-sync";
 import createPlaces from "./02-places";
+import createInboxes from "./03-inboxes";
 
 // Each migration is a list of SQL statements. Append new ones; never change a released one.
-export const migrations = [createSyncTables, createPlaces];
+export const migrations = [createSyncTables, createPlaces, createInboxes];

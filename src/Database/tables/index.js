@@ -1,3 +1,4 @@
+import { inboxesTable } from "./inboxes";
 import { placesTable } from "./places";
 
 /**
@@ -10,7 +11,7 @@ import { placesTable } from "./places";
  */
 
 /** @type {Table[]} */
-export const tables = [placesTable];
+export const tables = [inboxesTable, placesTable];
 
 export function getTable(entity) {
     return tables.find(table => table.name === entity);
