@@ -1,6 +1,12 @@
 import createSyncTables from "./01-sync";
 import createPlaces from "./02-places";
 import createInboxes from "./03-inboxes";
+import createPackages from "./05-packages";
 
 // Each migration is a list of SQL statements. Append new ones; never change a released one.
-export const migrations = [createSyncTables, createPlaces, createInboxes];
+export const migrations = [
+    createSyncTables,
+    createPlaces,
+    createInboxes,
+    createPackages,
+];

@@ -1,4 +1,5 @@
 import { inboxesTable } from "./inboxes";
+import { packagesTable } from "./packages";
 import { placesTable } from "./places";
 
 /**
@@ -11,7 +12,7 @@ import { placesTable } from "./places";
  */
 
 /** @type {Table[]} */
-export const tables = [inboxesTable, placesTable];
+export const tables = [inboxesTable, placesTable, packagesTable];
 
 export function getTable(entity) {
     return tables.find(table => table.name === entity);
