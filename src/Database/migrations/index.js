@@ -1,6 +1,7 @@
 import createSyncTables from "./01-sync";
 import createPlaces from "./02-places";
 import createInboxes from "./03-inboxes";
+import createOrders from "./04-orders";
 import createPackages from "./05-packages";
 
 // Each migration is a list of SQL statements. Append new ones; never change a released one.
@@ -8,5 +9,6 @@ export const migrations = [
     createSyncTables,
     createPlaces,
     createInboxes,
+    createOrders,
     createPackages,
 ];

@@ -1,4 +1,10 @@
 import { inboxesTable } from "./inboxes";
+import {
+    orderItemsTable,
+    ordersTable,
+    retailerRulesTable,
+    sourceEmailsTable,
+} from "./orders";
 import { packagesTable } from "./packages";
 import { placesTable } from "./places";
 
@@ -12,7 +18,15 @@ import { placesTable } from "./places";
  */
 
 /** @type {Table[]} */
-export const tables = [inboxesTable, placesTable, packagesTable];
+export const tables = [
+    inboxesTable,
+    placesTable,
+    ordersTable,
+    orderItemsTable,
+    sourceEmailsTable,
+    retailerRulesTable,
+    packagesTable,
+];
 
 export function getTable(entity) {
     return tables.find(table => table.name === entity);

@@ -1,0 +1,133 @@
+const markOrderStale = orderId =>
+    `INSERT INTO staleOrders VALUES (${orderId}) ON CONFLICT DO NOTHING;`;
+
+const REMOVE_DOCUMENT = `INSERT INTO orderSearch (orderSearch, rowid, searchDocument)
+    SELECT 'delete', old.rowNumber, old.searchDocument WHERE old.searchDocument IS NOT NULL;`;
+
+const LINK_EMAIL = `INSERT INTO orderEmails (orderId, sourceEmailId)
+    SELECT DISTINCT value, new.id FROM json_each(new.orderIds);`;
+const UNLINK_EMAIL = `DELETE FROM orderEmails
+    WHERE orderId IN (SELECT value FROM json_each(old.orderIds)) AND sourceEmailId = old.id;`;
+
+export default [
+    // `rowNumber` is the integer key that FTS5 needs; an implicit rowid can change in a VACUUM.
+    // `searchDocument` joins the `searchText` of the order and of its items.
+    `CREATE TABLE orders (
+        rowNumber INTEGER PRIMARY KEY,
+        id TEXT UNIQUE,
+        status TEXT,
+        orderedAt TEXT,
+        searchDocument TEXT,
+        inboxId TEXT,
+        retailer TEXT,
+        retailerKey TEXT,
+        orderNumber TEXT,
+        orderNumberKey TEXT,
+        accountEmail TEXT,
+        shippedAt TEXT,
+        deliveredAt TEXT,
+        canceledAt TEXT,
+        total INTEGER,
+        currency TEXT,
+        tax INTEGER,
+        shipping INTEGER,
+        discount INTEGER,
+        giftCard INTEGER,
+        shipToPlaceId TEXT,
+        shipToText TEXT,
+        isStorePickup INTEGER,
+        isPersonal INTEGER,
+        hasNewCancellation INTEGER,
+        needsReview INTEGER,
+        reviewReason TEXT,
+        searchText TEXT
+    )`,
+    "CREATE INDEX ordersByDate ON orders (orderedAt, id, status)",
+    "CREATE INDEX ordersByStatus ON orders (status, orderedAt, id)",
+    "CREATE INDEX ordersByInbox ON orders (inboxId)",
+    "CREATE INDEX ordersByNumber ON orders (orderNumberKey)",
+    "CREATE INDEX ordersByTotal ON orders (total)",
+    "CREATE INDEX ordersToReview ON orders (orderedAt, id) WHERE needsReview",
+    "CREATE INDEX ordersNewlyCanceled ON orders (canceledAt) WHERE hasNewCancellation",
+
+    `CREATE TABLE orderItems (
+        id TEXT PRIMARY KEY,
+        orderId TEXT,
+        lineIndex INTEGER,
+        title TEXT,
+        variant TEXT,
+        sku TEXT,
+        quantity INTEGER,
+        canceledQuantity INTEGER,
+        unitPrice INTEGER,
+        productKey TEXT,
+        searchText TEXT
+    )`,
+    "CREATE INDEX orderItemsByOrder ON orderItems (orderId, lineIndex)",
+    "CREATE INDEX orderItemsByPrice ON orderItems (unitPrice, orderId)",
+
+    // The orders that the open transaction has changed. refreshStaleOrders empties it.
+    "CREATE TABLE staleOrders (id TEXT PRIMARY KEY) WITHOUT ROWID",
+    `CREATE TRIGGER orderInserted AFTER INSERT ON orders
+        BEGIN ${markOrderStale("new.id")} END`,
+    `CREATE TRIGGER orderUpdated AFTER UPDATE ON orders
+        BEGIN ${markOrderStale("new.id")} END`,
+    `CREATE TRIGGER orderDeleted AFTER DELETE ON orders
+        BEGIN ${markOrderStale("old.id")} END`,
+    `CREATE TRIGGER orderItemInserted AFTER INSERT ON orderItems
+        BEGIN ${markOrderStale("new.orderId")} END`,
+    `CREATE TRIGGER orderItemUpdated AFTER UPDATE ON orderItems
+        BEGIN ${markOrderStale("new.orderId")} END`,
+    `CREATE TRIGGER orderItemDeleted AFTER DELETE ON orderItems
+        BEGIN ${markOrderStale("old.orderId")} END`,
+
+    `CREATE VIRTUAL TABLE orderSearch USING fts5 (
+        searchDocument,
+        content = orders,
+        content_rowid = rowNumber,
+        tokenize = 'trigram remove_diacritics 1'
+    )`,
+    `CREATE TRIGGER orderDocumentUpdated AFTER UPDATE OF searchDocument ON orders
+        WHEN old.searchDocument IS NOT new.searchDocument
+        BEGIN
+            ${REMOVE_DOCUMENT}
+            INSERT INTO orderSearch (rowid, searchDocument)
+            VALUES (new.rowNumber, new.searchDocument);
+        END`,
+    `CREATE TRIGGER orderDocumentDeleted AFTER DELETE ON orders
+        BEGIN ${REMOVE_DOCUMENT} END`,
+
+    `CREATE TABLE sourceEmails (
+        id TEXT PRIMARY KEY,
+        inboxId TEXT,
+        receivedAt TEXT,
+        sender TEXT,
+        recipient TEXT,
+        subject TEXT,
+        parsedKind TEXT,
+        retailer TEXT,
+        orderNumber TEXT,
+        orderIds TEXT,
+        reviewState TEXT,
+        reviewReason TEXT,
+        refundAmount INTEGER,
+        refundItems TEXT,
+        needsReview INTEGER
+    )`,
+    "CREATE INDEX sourceEmailsToReview ON sourceEmails (receivedAt, id) WHERE needsReview",
+    // An index of `orderIds`, which finds an order's emails.
+    `CREATE TABLE orderEmails (
+        orderId TEXT,
+        sourceEmailId TEXT,
+        PRIMARY KEY (orderId, sourceEmailId)
+    ) WITHOUT ROWID`,
+    `CREATE TRIGGER sourceEmailInserted AFTER INSERT ON sourceEmails
+        BEGIN ${LINK_EMAIL} END`,
+    `CREATE TRIGGER sourceEmailOrdersUpdated AFTER UPDATE ON sourceEmails
+        WHEN old.orderIds IS NOT new.orderIds
+        BEGIN ${UNLINK_EMAIL} ${LINK_EMAIL} END`,
+    `CREATE TRIGGER sourceEmailDeleted AFTER DELETE ON sourceEmails
+        BEGIN ${UNLINK_EMAIL} END`,
+
+    "CREATE TABLE retailerRules (id TEXT PRIMARY KEY, retailer TEXT, retailerKey TEXT)",
+];

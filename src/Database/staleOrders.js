@@ -1,0 +1,10 @@
+/** Updates what is derived from the orders that the transaction has changed. */
+export async function refreshStaleOrders(transaction) {
+    await transaction.execute(
+        `UPDATE orders SET searchDocument = concat_ws(' ', searchText, (
+            SELECT group_concat(searchText, ' ') FROM orderItems WHERE orderId = orders.id
+        ))
+        WHERE id IN staleOrders`,
+    );
+    await transaction.execute("DELETE FROM staleOrders");
+}
