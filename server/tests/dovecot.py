@@ -36,7 +36,9 @@ class Dovecot:
 
     def create_user(self, address=None, password="app-password"):
         address = address or f"{uuid4().hex}@example.com"
-        (self.directory / "passwords" / address).write_text(f"{address}:{{PLAIN}}{password}\n")
+        escaped_address = address.replace("\\", "\\\\")
+        password_file = self.directory / "passwords" / address
+        password_file.write_text(f"{escaped_address}:{{PLAIN}}{password}\n")
         account = MailboxAccount(
             address=address, secret=password, imap_host=HOST, imap_port=self.port
         )

@@ -77,7 +77,7 @@ class Inbox(SyncedModel):
     # The mailbox's cursor for new mail. Empty until the first scan connects.
     cursor = models.TextField(blank=True)
     scanned_since = models.DateTimeField(default=get_first_scan_start)
-    # True from a user's request until all its mail is read. Automatic scans leave it alone.
+    # True during a scan that the user waits for, but not during a routine check for new mail.
     is_scanning = models.BooleanField(default=False)
     scan_read_count = models.PositiveIntegerField(default=0)
     scan_total_count = models.PositiveIntegerField(default=0)

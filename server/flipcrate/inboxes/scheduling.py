@@ -20,7 +20,7 @@ def request_scans(*, team_id: UUID, inboxes: list[Inbox]) -> None:
     def queue_tasks() -> None:
         for inbox in inboxes:
             task = scan_new_mail if inbox.cursor else scan_all_mail
-            task.apply_async((inbox.id,), retry=False)
+            task.delay(inbox.id)
 
     # The lock orders this request with the end of a running scan, which checks `is_requested`.
     with lock_team(team_id):

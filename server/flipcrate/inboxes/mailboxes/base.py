@@ -7,13 +7,17 @@ from datetime import datetime
 from threading import Event
 
 
+def discard_secret(secret: str) -> None:
+    """An account that is not linked yet has no credential to update."""
+
+
 @dataclass(frozen=True, kw_only=True)
 class MailboxAccount:
     address: str
     # An app password, or OAuth tokens serialized by the mailbox class that reads them.
     secret: str = field(repr=False)
-    # Stores rotated tokens. The default suits an account that is not linked yet.
-    save_secret: Callable[[str], None] = lambda secret: None
+    # Stores rotated tokens.
+    save_secret: Callable[[str], None] = discard_secret
     imap_host: str = ""
     imap_port: int | None = None
 

@@ -50,13 +50,11 @@ def select_candidates(
 def parse_message(
     *, message: MessageSummary, headers: ParsedHeaders, raw_message: bytes
 ) -> ScannedEmail:
-    message_id = get_message_id(headers=headers, content=raw_message)
-    try:
-        parsed = parse_email(raw_message, received_at=message.received_at)
-    except Exception as error:
-        log_message_error(message=message, error=error)
-        parsed = ParsedEmail(kind=EmailKind.UNKNOWN, headers=headers)
-    return ScannedEmail(message_id=message_id, summary=message, parsed=parsed)
+    return ScannedEmail(
+        message_id=get_message_id(headers=headers, content=raw_message),
+        summary=message,
+        parsed=parse_email(raw_message, received_at=message.received_at),
+    )
 
 
 def build_unknown_email(*, message: MessageSummary, headers: ParsedHeaders) -> ScannedEmail:

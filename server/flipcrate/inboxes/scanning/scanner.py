@@ -64,6 +64,8 @@ class Scanner:
             try:
                 self.read_backfill(backfill)
             except CursorExpiredError:
+                if not backfill.cursor:
+                    raise
                 Backfill.objects.filter(id=backfill.id).update(cursor="")
             if self.is_past_deadline():
                 return
@@ -75,7 +77,9 @@ class Scanner:
                 Backfill.objects.filter(id=backfill.id).update(cursor=batch.cursor)
                 read_count = inbox.scan_read_count + len(batch.messages)
                 inbox.update_fields(
-                    scan_read_count=read_count, scan_total_count=read_count + batch.remaining_count
+                    is_scanning=inbox.is_scanning or not backfill.senders,
+                    scan_read_count=read_count,
+                    scan_total_count=read_count + batch.remaining_count,
                 )
             if self.is_past_deadline():
                 return

@@ -1,4 +1,4 @@
-import signal
+from contextlib import suppress
 from threading import Event
 from typing import Any
 
@@ -11,7 +11,5 @@ class Command(BaseCommand):
     help = "Queue an inbox's scan as soon as mail arrives. Runs until it is stopped."
 
     def handle(self, *args: Any, **options: Any) -> None:
-        stop_event = Event()
-        for signal_number in (signal.SIGINT, signal.SIGTERM):
-            signal.signal(signal_number, lambda *_: stop_event.set())
-        watch_inboxes(stop_event)
+        with suppress(KeyboardInterrupt):
+            watch_inboxes(stop_event=Event())
