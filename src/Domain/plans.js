@@ -1,6 +1,61 @@
-export const PLAN_NAMES = {
-    free: "Free",
-    basic: "Basic",
-    pro: "Pro",
-    business: "Business",
+// The server enforces the same limits; see server/flipcrate/teams/plans.py.
+export const PLANS = {
+    free: { name: "Free", inboxCount: 1, seatCount: 1 },
+    basic: { name: "Basic", inboxCount: 3, seatCount: 1 },
+    pro: { name: "Pro", inboxCount: 25, seatCount: 3 },
+    business: { name: "Business", inboxCount: Infinity, seatCount: 10 },
+};
+
+// In ascending order.
+export const PAID_PLANS = ["basic", "pro", "business"];
+
+export const PERIOD_NAMES = { month: "Monthly", year: "Yearly" };
+
+/** Returns "free" once the team's plan has expired, whether or not the phone has synced since. */
+export function getCurrentPlan({ plan, planExpiresAt }) {
+    const hasExpired = planExpiresAt && Date.parse(planExpiresAt) <= Date.now();
+    return hasExpired ? "free" : plan;
+}
+
+/** "Pro, yearly" or "Free". */
+export function formatPlan(team) {
+    const plan = getCurrentPlan(team);
+    const { name } = PLANS[plan];
+    return plan === "free"
+        ? name
+        : `${name}, ${PERIOD_NAMES[team.planPeriod].toLowerCase()}`;
+}
+
+export function isUpgrade(currentPlan, plan) {
+    return PAID_PLANS.indexOf(plan) > PAID_PLANS.indexOf(currentPlan);
+}
+
+/** Returns the smallest plan with a higher `limitName` than `plan`, or undefined. */
+export function findLargerPlan(plan, limitName) {
+    return PAID_PLANS.find(
+        candidate => PLANS[candidate][limitName] > PLANS[plan][limitName],
+    );
+}
+
+export function findProduct(products, plan, period) {
+    return products.find(
+        product => product.plan === plan && product.period === period,
+    );
+}
+
+/** Returns the percentage that paying yearly saves on `plan`, or 0 without both prices. */
+export function getYearlySavingsPercent(products, plan) {
+    const monthly = findProduct(products, plan, "month");
+    const yearly = findProduct(products, plan, "year");
+    return monthly && yearly
+        ? Math.round(100 * (1 - yearly.price / (12 * monthly.price)))
+        : 0;
+}
+
+// For display. The server enforces them.
+export const PLAN_LIMITS = {
+    free: { inboxCount: 1, seatCount: 1 },
+    basic: { inboxCount: 3, seatCount: 1 },
+    pro: { inboxCount: 25, seatCount: 3 },
+    business: { inboxCount: Infinity, seatCount: 10 },
 };
