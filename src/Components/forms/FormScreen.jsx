@@ -15,12 +15,14 @@ import { submitForm } from "./submitForm";
 /**
  * A full-screen form that asks before it discards edits. After `onSubmit` (see submitForm) resolves,
  * it calls `onSaved(result)` or goes back. `deletion` is { label, title, message, onDelete }.
+ * `allowsRetry` keeps the button enabled beside field errors, where the same values may pass later.
  */
 const FormScreen = ({
     form,
     submitLabel,
     submitIcon,
     isSubmitDisabled = false,
+    allowsRetry = false,
     onSubmit,
     onSaved,
     deletion,
@@ -79,7 +81,7 @@ const FormScreen = ({
                             icon={submitIcon}
                             isDisabled={
                                 isSubmitDisabled ||
-                                Object.keys(errors).length > 0
+                                (!allowsRetry && Object.keys(errors).length > 0)
                             }
                             isLoading={isSubmitting || exit !== null}
                             onPress={() => submitForm(form, saveValues)}
