@@ -8,6 +8,12 @@ const CONTROL_LABELS = {
     isNotificationDenied: "Deny notifications",
 };
 
+const PURCHASE_LABELS = {
+    granted: "Grant purchases",
+    refused: "Refuse purchases",
+    canceled: "Cancel purchases",
+};
+
 const Panel = () => {
     const controls = useControls();
     return (
@@ -46,6 +52,22 @@ const Panel = () => {
                                 useControls.setState({
                                     [name]: event.target.checked,
                                 })
+                            }
+                        />{" "}
+                        {label}
+                    </label>
+                ))}
+            </fieldset>
+            <fieldset>
+                <legend>Store</legend>
+                {Object.entries(PURCHASE_LABELS).map(([status, label]) => (
+                    <label key={status}>
+                        <input
+                            type="radio"
+                            name="purchaseStatus"
+                            checked={controls.purchaseStatus === status}
+                            onChange={() =>
+                                useControls.setState({ purchaseStatus: status })
                             }
                         />{" "}
                         {label}

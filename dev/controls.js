@@ -9,6 +9,7 @@ export const useControls = create(() => ({
     isNotificationDenied: false,
     isDatabaseStalled: false,
     isDatabaseFailing: false,
+    purchaseStatus: "granted",
     ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
 }));
 

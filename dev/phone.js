@@ -3,6 +3,8 @@ import "react-native-get-random-values";
 import { TurboModuleRegistry } from "react-native";
 import { registerApp } from "../src/Device/registerApp";
 import { deviceServices } from "../src/Device/services";
+import { createFakeBilling } from "./standIns/billing";
+import { promptForPurchaseStatus } from "./standIns/purchasePrompt";
 
 const { scriptURL } =
     TurboModuleRegistry.getEnforcing("SourceCode").getConstants();
@@ -10,4 +12,8 @@ const { scriptURL } =
 registerApp({
     ...deviceServices,
     apiUrl: `http://${new URL(scriptURL).hostname}:8000`,
+    billing: createFakeBilling({
+        storage: deviceServices.preferenceStorage,
+        getPurchaseStatus: promptForPurchaseStatus,
+    }),
 });

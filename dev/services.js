@@ -1,3 +1,5 @@
+import { useControls } from "./controls";
+import { createFakeBilling } from "./standIns/billing";
 import { clipboard } from "./standIns/clipboard";
 import { openConnection } from "./standIns/connection";
 import DatePicker from "./standIns/DatePicker";
@@ -10,6 +12,10 @@ const apiPort =
 
 export const previewServices = {
     apiUrl: `http://127.0.0.1:${Number(apiPort)}`,
+    billing: createFakeBilling({
+        storage: localStorage,
+        getPurchaseStatus: () => useControls.getState().purchaseStatus,
+    }),
     clipboard,
     DatePicker,
     fileSharing,

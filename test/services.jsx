@@ -1,4 +1,5 @@
 import { TextInput } from "react-native";
+import { createFakeBilling } from "../dev/standIns/billing";
 import { createConnectionOpener } from "./database";
 import { createHttpAdapter } from "./http";
 import { createMemoryStorage } from "./storage";
@@ -17,6 +18,7 @@ const DatePicker = ({ mode, onSelect, onClose }) => (
 export function createTestServices(handlers) {
     return {
         apiUrl: "https://api.example.com",
+        billing: createFakeBilling({ storage: createMemoryStorage() }),
         clipboard: {
             readText: jest.fn(async () => ""),
             writeText: jest.fn(async () => {}),

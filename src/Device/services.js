@@ -1,3 +1,4 @@
+import { billing } from "./billing";
 import { clipboard } from "./clipboard";
 import { openConnection } from "./connection";
 import DatePicker from "./DatePicker";
@@ -8,6 +9,7 @@ import { preferenceStorage, secureStorage } from "./storage";
 import { systemBrowser } from "./systemBrowser";
 
 export const deviceServices = {
+    billing,
     clipboard,
     DatePicker,
     fileSharing,

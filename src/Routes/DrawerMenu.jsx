@@ -11,7 +11,7 @@ import UserSummary from "../Components/UserSummary";
 import { useRole, useTeam } from "../Config/team";
 import { createThemedStyles } from "../Config/theme";
 import { radii, spacing } from "../Config/tokens";
-import { PLAN_NAMES } from "../Domain/plans";
+import { getCurrentPlan, PLANS } from "../Domain/plans";
 import DrawerEntry from "./DrawerEntry";
 import { menuGroups } from "./menuGroups";
 import { navigationRef, openRoute } from "./navigation";
@@ -58,7 +58,7 @@ const DrawerMenu = ({ navigation }) => {
                     trailing={
                         <StatusPill
                             tone="inset"
-                            label={PLAN_NAMES[team.plan]}
+                            label={PLANS[getCurrentPlan(team)].name}
                         />
                     }
                 />

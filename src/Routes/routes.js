@@ -1,7 +1,9 @@
 import { MANAGER_ROLES } from "../Domain/roles";
 import { onboardingRoutes } from "../Screens/onboarding/routes";
 import { placeRoutes } from "../Screens/places/routes";
+import { planRoutes } from "../Screens/plan/routes";
 import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
+import { settingsRoutes } from "../Screens/settings/routes";
 import { dashboardRoutes } from "../Screens/dashboard/routes";
 
 // A route is { name, component, roles?, MenuBadge? }. `roles` defaults to owners and helpers;
@@ -10,7 +12,9 @@ const routes = [
     ...dashboardRoutes,
     ...onboardingRoutes,
     ...placeRoutes,
+    ...planRoutes,
     ...rejectedEditRoutes,
+    ...settingsRoutes,
 ];
 
 export function listRoutes(role) {

@@ -1,11 +1,13 @@
 export function buildMembership({
     id = "member-1",
     role = "owner",
+    isOverSeatLimit = false,
     team,
 } = {}) {
     return {
         id,
         role,
+        isOverSeatLimit,
         team: {
             id: "team-1",
             ownerId: "user-1",
@@ -22,6 +24,7 @@ export function buildMembership({
 
 export function buildSession({
     memberships = [buildMembership()],
+    invitations = [],
     isNewUser = false,
 } = {}) {
     return {
@@ -30,6 +33,7 @@ export function buildSession({
             email: "jordan@example.com",
             displayName: "Jordan Reyes",
             memberships,
+            invitations,
         },
         tokens: { accessToken: "access-1", refreshToken: "refresh-1" },
         isNewUser,

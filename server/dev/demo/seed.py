@@ -1,6 +1,7 @@
 from dev.demo.inboxes import seed_inboxes
 from dev.demo.orders import seed_order_mail, seed_orders
 from dev.demo.places import seed_places
+from dev.demo.team import seed_members
 from dev.logins import DEMO_TIME_ZONE, OWNER_EMAIL
 from flipcrate.accounts.models import User
 from flipcrate.teams.models import Plan, PlanPeriod
@@ -16,6 +17,7 @@ def seed_demo_team() -> None:
     team.plan_period = PlanPeriod.YEAR
     team.save(update_fields=["plan", "plan_period"])
 
+    seed_members(team=team)
     seed_places(team=team)
     seed_order_mail()
     seed_inboxes(team=team)

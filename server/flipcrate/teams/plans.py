@@ -37,3 +37,11 @@ def check_inbox_limit(*, team: Team, inbox_count: int) -> None:
         raise PlanLimitError(
             f"The {plan.label} plan includes {limit} {noun}. Upgrade to link more."
         )
+
+
+def check_paid_plan(*, team: Team, feature_name: str) -> None:
+    """Raise PlanLimitError, naming `feature_name`, if `team` is on the free plan."""
+    if get_current_plan(team) == Plan.FREE:
+        raise PlanLimitError(
+            f"The Free plan doesn’t include {feature_name}. Upgrade to Basic or higher."
+        )

@@ -3,6 +3,7 @@ import createPlaces from "./02-places";
 import createInboxes from "./03-inboxes";
 import createOrders from "./04-orders";
 import createPackages from "./05-packages";
+import createMembers from "./10-members";
 
 // Each migration is a list of SQL statements. Append new ones; never change a released one.
 export const migrations = [
@@ -11,4 +12,5 @@ export const migrations = [
     createInboxes,
     createOrders,
     createPackages,
+    createMembers,
 ];

@@ -1,4 +1,5 @@
 import { inboxesTable } from "./inboxes";
+import { membersTable } from "./members";
 import {
     orderItemsTable,
     ordersTable,
@@ -26,6 +27,7 @@ export const tables = [
     sourceEmailsTable,
     retailerRulesTable,
     packagesTable,
+    membersTable,
 ];
 
 export function getTable(entity) {

@@ -1,0 +1,24 @@
+import AppText from "../../Components/AppText";
+import ScreenBody from "../../Components/layout/ScreenBody";
+import ScreenLayout from "../../Components/layout/ScreenLayout";
+import { useSyncSummary } from "../../Components/layout/SyncBanner";
+import LegalLinks from "../../Components/LegalLinks";
+import UserSummary from "../../Components/UserSummary";
+import PhoneSection from "./PhoneSection";
+
+const SettingsScreen = () => {
+    const syncSummary = useSyncSummary();
+    return (
+        <ScreenLayout isTopLevel title="Settings" header={<UserSummary />}>
+            <ScreenBody>
+                <PhoneSection />
+                <AppText variant="caption" color="textSecondary" align="center">
+                    {syncSummary}
+                </AppText>
+                <LegalLinks />
+            </ScreenBody>
+        </ScreenLayout>
+    );
+};
+
+export default SettingsScreen;
