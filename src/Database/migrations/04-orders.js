@@ -114,7 +114,7 @@ export default [
         refundItems TEXT,
         needsReview INTEGER
     )`,
-    "CREATE INDEX sourceEmailsToReview ON sourceEmails (receivedAt, id) WHERE needsReview",
+    "CREATE INDEX sourceEmailsToReview ON sourceEmails (reviewReason, receivedAt, id) WHERE needsReview",
     // An index of `orderIds`, which finds an order's emails.
     `CREATE TABLE orderEmails (
         orderId TEXT,

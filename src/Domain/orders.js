@@ -1,0 +1,63 @@
+import { abbreviateIdentifier } from "./text";
+
+export const ORDER_STATUSES = {
+    confirmed: { label: "Confirmed", tone: "pending" },
+    shipped: { label: "Shipped", tone: "info" },
+    delivered: { label: "Delivered", tone: "success" },
+    canceled: { label: "Canceled", tone: "danger" },
+};
+
+/** "Target …8827" */
+export function formatOrderName({ retailer, orderNumber }) {
+    return `${retailer} ${abbreviateIdentifier(orderNumber)}`.trim();
+}
+
+/** Returns how far `order` has come, whether or not it is canceled. */
+export function getProgressStatus({ shippedAt, deliveredAt }) {
+    if (deliveredAt) {
+        return "delivered";
+    }
+    return shippedAt ? "shipped" : "confirmed";
+}
+
+export function countUnits(items) {
+    return items.reduce((sum, item) => sum + item.quantity, 0);
+}
+
+/** Returns null if there is no item, or if one has no price. */
+export function calculateSubtotal(items) {
+    if (items.length === 0 || items.some(item => item.unitPrice === null)) {
+        return null;
+    }
+    return items.reduce((sum, item) => sum + item.quantity * item.unitPrice, 0);
+}
+
+/** Returns null if the subtotal is unknown. */
+export function calculateTotal({ items, tax, shipping, discount }) {
+    const subtotal = calculateSubtotal(items);
+    return subtotal === null
+        ? null
+        : subtotal + (tax ?? 0) + (shipping ?? 0) - (discount ?? 0);
+}
+
+/** Returns the canceled units of `items`, as items with that quantity. */
+export function listCanceledLines(items) {
+    return items
+        .filter(item => item.canceledQuantity > 0)
+        .map(item => ({ ...item, quantity: item.canceledQuantity }));
+}
+
+/**
+ * Allocates the total of `order` across its items by value, as the server does for a lot's cost.
+ * Returns the unrounded cents of one unit of `item`, or null if they are unknown in `currency`.
+ */
+export function calculateUnitShare(order, item, currency) {
+    if (order.total === null || order.currency !== currency) {
+        return null;
+    }
+    if (order.items.length === 1 || order.total === 0) {
+        return order.total / item.quantity;
+    }
+    const subtotal = calculateSubtotal(order.items);
+    return subtotal ? (order.total * item.unitPrice) / subtotal : null;
+}
