@@ -1,4 +1,5 @@
 import { foundationScreens } from "./foundation";
+import { inboxScreens } from "./inboxes";
 
 /**
  * @typedef {object} Screen A screen or sheet that the screenshots and the screen checks visit.
@@ -13,7 +14,7 @@ import { foundationScreens } from "./foundation";
  */
 
 /** @type {Screen[]} */
-export const screens = [...foundationScreens];
+export const screens = [...foundationScreens, ...inboxScreens];
 
 export async function openScreen(
     phone,

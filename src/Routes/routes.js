@@ -1,4 +1,5 @@
 import { MANAGER_ROLES } from "../Domain/roles";
+import { inboxRoutes } from "../Screens/inboxes/routes";
 import { onboardingRoutes } from "../Screens/onboarding/routes";
 import { placeRoutes } from "../Screens/places/routes";
 import { planRoutes } from "../Screens/plan/routes";
@@ -10,6 +11,7 @@ import { dashboardRoutes } from "../Screens/dashboard/routes";
 // `MenuBadge` is a component shown beside its drawer entry.
 const routes = [
     ...dashboardRoutes,
+    ...inboxRoutes,
     ...onboardingRoutes,
     ...placeRoutes,
     ...planRoutes,

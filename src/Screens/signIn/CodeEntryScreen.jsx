@@ -4,6 +4,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useApiMutation } from "../../Api/hooks";
+import { verifyIdentity } from "../../Api/oauth";
 import { sendSignInCode, verifySignInCode } from "../../Api/session";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
@@ -57,20 +58,27 @@ const ResendButton = ({ email, onResend }) => {
     );
 };
 
+/** With the `identityToken` parameter, the code also links a Google or Microsoft account. */
 const CodeEntryScreen = ({ route }) => {
-    const { email } = route.params;
+    const { email, identityToken } = route.params;
     const navigation = useNavigation();
     const startSession = useSessionStore(state => state.startSession);
     const inputRef = useRef(null);
     const [typedCode, setTypedCode] = useState("");
-    const verification = useApiMutation(verifySignInCode, {
+    const sendVerification = identityToken ? verifyIdentity : verifySignInCode;
+    const verification = useApiMutation(sendVerification, {
         onSuccess: startSession,
         isErrorHandled: error => Boolean(error.fields?.code),
     });
     const errorMessage = verification.error?.fields?.code;
 
     const verifyCode = code =>
-        verification.mutate({ email, code, timeZone: getDeviceTimeZone() });
+        verification.mutate({
+            email,
+            code,
+            identityToken,
+            timeZone: getDeviceTimeZone(),
+        });
 
     const clearCode = () => {
         inputRef.current.clear();

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
@@ -11,12 +12,27 @@ import { submitForm } from "../../Components/forms/submitForm";
 import { useZodForm } from "../../Components/forms/useZodForm";
 import HeroLayout from "../../Components/layout/HeroLayout";
 import LegalLinks from "../../Components/LegalLinks";
+import TextButton from "../../Components/TextButton";
 import { spacing } from "../../Config/tokens";
 import { emailSchema } from "../../Domain/schemas";
 import { useSessionStore } from "../../stores/sessionStore";
 import SignInHero from "./SignInHero";
+import SocialSignIn from "./SocialSignIn";
 
 const signInSchema = z.object({ email: emailSchema });
+
+function getHeading({ pendingIdentity, lastEmail }) {
+    if (pendingIdentity) {
+        return {
+            title: "Confirm your email once",
+            message: `After this code, ${pendingIdentity.providerName} signs you straight in.`,
+        };
+    }
+    return {
+        title: lastEmail ? "Sign in again" : "Sign in or create an account",
+        message: "We’ll email you a code. No password needed.",
+    };
+}
 
 const SignInScreen = () => {
     const navigation = useNavigation();
@@ -24,24 +40,30 @@ const SignInScreen = () => {
     const lastEmail = useSessionStore(state => state.user?.email);
     const form = useZodForm(signInSchema, { email: lastEmail ?? "" });
     const sendCode = useApiRequest(sendSignInCode);
+    const [pendingIdentity, setPendingIdentity] = useState(null);
+    const { title, message } = getHeading({ pendingIdentity, lastEmail });
+
+    const askToConfirmEmail = identity => {
+        setPendingIdentity(identity);
+        form.reset({ email: identity.email });
+    };
 
     const requestCode = () =>
         submitForm(form, async ({ email }) => {
             await sendCode({ email });
-            navigation.navigate("CodeEntry", { email });
+            navigation.navigate("CodeEntry", {
+                email,
+                identityToken: pendingIdentity?.identityToken,
+            });
         });
 
     return (
         <HeroLayout isHeroExpanded hero={<SignInHero />}>
             <View style={styles.heading}>
                 <AppText role="heading" variant="title">
-                    {lastEmail
-                        ? "Sign in again"
-                        : "Sign in or create an account"}
+                    {title}
                 </AppText>
-                <AppText color="textSecondary">
-                    We’ll email you a code. No password needed.
-                </AppText>
+                <AppText color="textSecondary">{message}</AppText>
             </View>
             <FormProvider {...form}>
                 <EmailField
@@ -57,6 +79,14 @@ const SignInScreen = () => {
                 isLoading={form.formState.isSubmitting}
                 onPress={requestCode}
             />
+            {pendingIdentity ? (
+                <TextButton
+                    label="Sign in another way"
+                    onPress={() => setPendingIdentity(null)}
+                />
+            ) : (
+                <SocialSignIn onPendingIdentity={askToConfirmEmail} />
+            )}
             <LegalLinks />
         </HeroLayout>
     );
