@@ -104,7 +104,11 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 CELERY_BROKER_URL = REDIS_URL
 # While Redis is down, a request that queues a task must not wait for it.
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
-CELERY_TASK_ROUTES = {"flipcrate.inboxes.tasks.scan_all_mail": {"queue": "backfill"}}
+CELERY_TASK_ROUTES = {
+    "flipcrate.teams.tasks.purge_closed_teams": {"queue": "backfill"},
+    "flipcrate.teams.tasks.rebuild_team_orders": {"queue": "backfill"},
+    "flipcrate.inboxes.tasks.scan_all_mail": {"queue": "backfill"},
+}
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
@@ -118,6 +122,15 @@ CELERY_BEAT_SCHEDULE = {
         "task": "flipcrate.inboxes.tasks.queue_due_scans",
         "schedule": timedelta(minutes=1),
         "options": {"expires": 60},
+    },
+    "refresh-plans": {
+        "task": "flipcrate.teams.tasks.refresh_plans",
+        "schedule": timedelta(minutes=5),
+        "options": {"expires": 300},
+    },
+    "purge-closed-teams": {
+        "task": "flipcrate.teams.tasks.purge_closed_teams",
+        "schedule": timedelta(hours=1),
     },
     "delete-expired-consent-flows": {
         "task": "flipcrate.oauth.tasks.delete_expired_flows",
@@ -167,6 +180,8 @@ PRIVACY_URL = env.str("PRIVACY_URL", default="")
 
 SIGN_IN_CODES_PER_ADDRESS_PER_HOUR = 5
 SIGN_IN_CODES_PER_IP_PER_HOUR = 30
+INVITATIONS_PER_ADDRESS_PER_DAY = 3
+INVITATIONS_PER_TEAM_PER_DAY = 20
 
 # Fernet keys. The first encrypts; all decrypt.
 CREDENTIAL_KEYS = env.list("CREDENTIAL_KEYS")

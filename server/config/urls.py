@@ -6,6 +6,7 @@ urlpatterns = [
     path("", include("flipcrate.inboxes.urls")),
     path("", include("flipcrate.oauth.urls")),
     path("", include("flipcrate.sync.urls")),
+    path("", include("flipcrate.teams.urls")),
 ]
 
 handler404 = "flipcrate.api.errors.handle_not_found"

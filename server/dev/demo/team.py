@@ -1,3 +1,5 @@
+from django.utils import timezone
+
 from dev.logins import HELPER_EMAIL, PACKER_EMAIL
 from flipcrate.accounts.models import User
 from flipcrate.sync.transactions import lock_team
@@ -18,5 +20,10 @@ def seed_members(*, team: Team) -> None:
                 email=email, defaults={"display_name": display_name}
             )
             Member.objects.create(
-                team=team, user=user, role=role, invited_email=email, status=MemberStatus.ACTIVE
+                team=team,
+                user=user,
+                role=role,
+                invited_email=email,
+                status=MemberStatus.ACTIVE,
+                joined_at=timezone.now(),
             )

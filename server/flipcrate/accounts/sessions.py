@@ -13,6 +13,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 
 from flipcrate.accounts.models import User
 from flipcrate.api.serializers import validate_input
+from flipcrate.teams.selectors import list_invitations
 from flipcrate.teams.services import create_team
 
 
@@ -31,10 +32,10 @@ class Session:
 
 @transaction.atomic
 def start_session(*, email: str, time_zone: str) -> Session:
-    """Sign in the verified `email`. A new user gets a team in `time_zone`."""
+    """Sign in the verified `email`. A new user gets a team, unless one has invited them."""
     defaults: dict[str, Any] = {"display_name": derive_display_name(email)}
     user, is_new_user = User.objects.get_or_create(email=email, defaults=defaults)
-    if is_new_user:
+    if is_new_user and not list_invitations(email=email).exists():
         create_team(owner=user, time_zone=time_zone)
     refresh_token = RefreshToken.for_user(user)
     tokens = Tokens(access_token=str(refresh_token.access_token), refresh_token=str(refresh_token))

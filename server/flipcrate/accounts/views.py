@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -7,15 +9,21 @@ from rest_framework.throttling import BaseThrottle
 from flipcrate.accounts.codes import redeem_sign_in_code, send_sign_in_code
 from flipcrate.accounts.serializers import (
     RefreshTokenSerializer,
+    RenameUserSerializer,
     SendCodeSerializer,
     SessionSerializer,
     TokensSerializer,
     UserSerializer,
     VerifyCodeSerializer,
 )
+from flipcrate.accounts.services import delete_account, rename_user
 from flipcrate.accounts.sessions import end_session, rotate_tokens, start_session
 from flipcrate.api.serializers import validate_input
 from flipcrate.api.views import PublicView, UserRequest, UserView
+from flipcrate.teams.invitations import accept_invitation
+from flipcrate.teams.members import leave_team
+from flipcrate.teams.serializers import CreateTeamSerializer
+from flipcrate.teams.services import create_team
 
 
 class SendCodeView(PublicView):
@@ -61,4 +69,40 @@ class CurrentUserView(UserView):
     @extend_schema(responses=UserSerializer)
     def get(self, request: UserRequest) -> Response:
         """Return the signed-in user with their memberships."""
+        return Response(UserSerializer(request.user).data)
+
+    @extend_schema(request=RenameUserSerializer, responses=UserSerializer)
+    def patch(self, request: UserRequest) -> Response:
+        """Change the user's display name."""
+        rename_user(user=request.user, **validate_input(RenameUserSerializer, request.data))
+        return Response(UserSerializer(request.user).data)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: UserRequest) -> Response:
+        """Delete the account, and the team that it owns."""
+        delete_account(user=request.user)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class OwnTeamView(UserView):
+    @extend_schema(request=CreateTeamSerializer, responses=UserSerializer)
+    def post(self, request: UserRequest) -> Response:
+        """Give the user a team of their own, unless they have one."""
+        create_team(owner=request.user, **validate_input(CreateTeamSerializer, request.data))
+        return Response(UserSerializer(request.user).data)
+
+
+class MembershipView(UserView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: UserRequest, member_id: UUID) -> Response:
+        """Leave a team, or decline its invitation."""
+        leave_team(user=request.user, member_id=member_id)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class AcceptInvitationView(UserView):
+    @extend_schema(request=None, responses=UserSerializer)
+    def post(self, request: UserRequest, member_id: UUID) -> Response:
+        """Join the team that sent an invitation."""
+        accept_invitation(user=request.user, member_id=member_id)
         return Response(UserSerializer(request.user).data)

@@ -1,3 +1,4 @@
+import re
 from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
@@ -25,3 +26,18 @@ class TimeZoneField(serializers.CharField):
         if name not in get_time_zone_names():
             raise serializers.ValidationError("Choose a time zone such as America/New_York.")
         return name
+
+
+class CurrencyField(serializers.CharField):
+    def to_internal_value(self, data: Any) -> str:
+        code = super().to_internal_value(data).upper()
+        if not re.fullmatch("[A-Z]{3}", code):
+            raise serializers.ValidationError("Enter a three-letter currency, such as USD.")
+        return code
+
+
+class NameField(serializers.CharField):
+    """One line of text. Each run of whitespace becomes a space."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return " ".join(super().to_internal_value(data).split())

@@ -42,7 +42,10 @@ class Team(models.Model):
     """Save with `update_fields`: a full save would write back a stale `sync_version`."""
 
     id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
-    owner = models.ForeignKey(User, on_delete=models.PROTECT, related_name="owned_teams")
+    # Null from the deletion of the owner's account until the team's rows are purged.
+    owner = models.OneToOneField(
+        User, null=True, on_delete=models.PROTECT, related_name="owned_team"
+    )
     name = models.CharField(max_length=100)
     plan = models.CharField(max_length=20, choices=Plan, default=Plan.FREE)
     plan_period = models.CharField(max_length=20, choices=PlanPeriod, default=PlanPeriod.MONTH)
@@ -59,11 +62,26 @@ class Team(models.Model):
 class Member(SyncedModel):
     user = models.ForeignKey(User, null=True, blank=True, on_delete=models.CASCADE)
     role = models.CharField(max_length=20, choices=Role)
-    invited_email = models.EmailField()
+    invited_email = models.EmailField(db_index=True)
     status = models.CharField(max_length=20, choices=MemberStatus)
+    # When the invitation was accepted.
+    joined_at = models.DateTimeField(null=True, blank=True)
 
     class Meta:
         default_related_name = "members"
         constraints = [
-            models.UniqueConstraint(fields=["team", "invited_email"], name="unique_member_email")
+            # A second invitation is a new row, so its phones start with a new database.
+            models.UniqueConstraint(
+                fields=["team", "invited_email"],
+                condition=~models.Q(status=MemberStatus.REMOVED),
+                name="unique_member_email",
+            )
         ]
+
+
+class Subscription(models.Model):
+    """The store subscription that pays for a team. `receipt` is verified again at renewal."""
+
+    team = models.OneToOneField(Team, primary_key=True, on_delete=models.CASCADE)
+    store_id = models.TextField(unique=True)
+    receipt = models.TextField()

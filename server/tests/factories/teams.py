@@ -1,4 +1,5 @@
 import factory
+from django.utils import timezone
 
 from flipcrate.accounts.models import User
 from flipcrate.teams.models import Member, MemberStatus, Plan, Role, Team
@@ -18,9 +19,17 @@ class MemberFactory(SyncedFactory):
     invited_email = factory.SelfAttribute("user.email")
     role = Role.HELPER
     status = MemberStatus.ACTIVE
+    joined_at = factory.LazyFunction(timezone.now)
 
     class Meta:
         model = Member
+
+
+class InvitationFactory(MemberFactory):
+    user = None
+    invited_email = factory.Sequence(lambda index: f"invitee{index}@example.com")
+    status = MemberStatus.INVITED
+    joined_at = None
 
 
 class TeamFactory(factory.django.DjangoModelFactory):
