@@ -3,6 +3,8 @@ import createPlaces from "./02-places";
 import createInboxes from "./03-inboxes";
 import createOrders from "./04-orders";
 import createPackages from "./05-packages";
+import createInventory from "./06-inventory";
+import createSales from "./07-sales";
 import createMembers from "./10-members";
 
 // Each migration is a list of SQL statements. Append new ones; never change a released one.
@@ -12,5 +14,7 @@ export const migrations = [
     createInboxes,
     createOrders,
     createPackages,
+    createInventory,
+    createSales,
     createMembers,
 ];

@@ -1,4 +1,9 @@
 import { inboxesTable } from "./inboxes";
+import {
+    inventoryAdjustmentsTable,
+    inventoryItemsTable,
+    productMergesTable,
+} from "./inventory";
 import { membersTable } from "./members";
 import {
     orderItemsTable,
@@ -8,6 +13,7 @@ import {
 } from "./orders";
 import { packagesTable } from "./packages";
 import { placesTable } from "./places";
+import { feeRulesTable, refundsTable, salesTable } from "./sales";
 
 /**
  * @typedef {object} Table One synced entity.
@@ -27,6 +33,12 @@ export const tables = [
     sourceEmailsTable,
     retailerRulesTable,
     packagesTable,
+    inventoryItemsTable,
+    inventoryAdjustmentsTable,
+    productMergesTable,
+    salesTable,
+    refundsTable,
+    feeRulesTable,
     membersTable,
 ];
 
