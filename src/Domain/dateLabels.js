@@ -10,6 +10,11 @@ export function formatDay(day, { today }) {
     return dayjs(day).format(isCurrentYear ? "MMM D" : "MMM D, YYYY");
 }
 
+/** formatDay for the team's day of `instant`. */
+export function formatInstantDay(instant, calendar) {
+    return formatDay(getLocalDay(instant, calendar.timeZone), calendar);
+}
+
 /** "Today", "Yesterday", "Tomorrow" or "Nov 16". */
 export function formatRelativeDay(day, calendar) {
     return (
