@@ -114,6 +114,11 @@ CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "queue-due-alert-emails": {
+        "task": "flipcrate.alerts.tasks.queue_due_emails",
+        "schedule": timedelta(seconds=15),
+        "options": {"expires": 15},
+    },
     "queue-due-polls": {
         "task": "flipcrate.packages.tasks.queue_due_polls",
         "schedule": timedelta(minutes=1),
