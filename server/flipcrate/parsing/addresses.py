@@ -17,9 +17,14 @@ STREET_TYPE = r"""
 UNIT = r"(?:(?:apt|apartment|suite|ste|unit|floor|fl|bldg)\b\.? ?#?|#) ?[\w-]+"
 
 # Five digits before a street name are a house number, so only a state or a country may follow.
+US_POSTAL_CODE = rf"""
+    (?<![\w#-])(?<!box )(?P<us>\d{{5}})(?:[- ]?\d{{4}})?
+    (?=\.?$| ?,| (?:{STATE}|{COUNTRY})(?:$|,| {COUNTRY}))
+"""
+CANADIAN_POSTAL_CODE = r"[a-z]\d[a-z] ?\d[a-z]\d"
+UK_POSTAL_CODE = r"[a-z]{1,2}\d[a-z\d]? \d(?!(?-i:st|nd|rd|th))[a-z]{2}"
 POSTAL_CODE = compile_pattern(rf"""
-    (?<![\w#-])(?<!box )(?P<us>\d{{5}})(?:[- ]?\d{{4}})?(?=\.?$| ?,| (?:{STATE}|{COUNTRY})(?:$|,| u))
-    |\b(?P<canada_or_uk>[a-z]\d[a-z] ?\d[a-z]\d|[a-z]{{1,2}}\d[a-z\d]? \d(?!st\b|nd\b|rd\b|th\b)[a-z]{{2}})\b
+    {US_POSTAL_CODE}|\b(?P<canada_or_uk>{CANADIAN_POSTAL_CODE}|{UK_POSTAL_CODE})\b
     |\b(?P<australian_state>{AUSTRALIAN_STATE}),? (?P<australia>\d{{4}})\b
 """)
 TRAILING_COUNTRY = compile_pattern(rf"(?:^|[ ,]){COUNTRY}$")

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from flipcrate.parsing.text import compile_pattern
 
+ZERO = Decimal("0.00")
 CURRENCIES_BY_SYMBOL = {
     "US$": "USD",
     "CA$": "CAD",
@@ -36,6 +37,7 @@ AMOUNT = compile_pattern(rf"""
     |(?P<leading_number>{NUMBER}) ?(?P<suffix>{CODE}\b|€)(?! ?[$£€]?\d)
     |(?:^|(?<=: )|(?<=^{MINUS}))(?P<bare_number>\d{{1,3}}(?:,?\d{{3}})?\.\d\d)$)
 """)
+FREE = compile_pattern(r"free!?|included")
 
 
 class Amount(NamedTuple):

@@ -17,7 +17,7 @@ LABEL = compile_pattern(r"""
 
 
 def pair_labels_with_values(lines: Sequence[Line]) -> tuple[Line, ...]:
-    """Turn "Order number | Date" above "1042 | March 3" into "Order number, 1042, Date, March 3"."""
+    """Turn "Order no. | Date" above "1042 | March 3" into "Order no., 1042, Date, March 3"."""
     ordered_lines: list[Line] = []
     while (index := len(ordered_lines)) < len(lines):
         labels = read_label_row(lines[index : index + MAX_COLUMN_COUNT])

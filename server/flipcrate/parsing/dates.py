@@ -17,14 +17,20 @@ MONTH = r"""
 WEEKDAY = r"(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b"
 DAY_NAME = rf"(?:{WEEKDAY}|today|tonight|tomorrow)"
 ORDINAL = r"(?:st|nd|rd|th)?\b"
+WRITTEN_DATE = rf"""
+    (?:(?P<month>{MONTH})\.? (?P<day>\d\d?){ORDINAL}
+    |(?P<leading_day>\d\d?){ORDINAL}[ -](?P<trailing_month>{MONTH}))
+    (?:[ ,-]{{1,3}}(?P<year>20\d\d)\b)?
+"""
+# With dots or dashes a date needs its year, or "3-5 days" would be one.
+NUMERIC_DATE = r"""
+    (?P<first>\d\d?)(?:/|[.-](?=\d\d?[.-]\d\d))(?P<second>\d\d?)
+    (?:[/.-](?:20)?(?P<short_year>\d\d))?\b
+"""
 DATE = compile_pattern(rf"""
-    \b(?:(?:{DAY_NAME}[.,\s]{{1,3}}){{0,2}}
-    (?:(?:(?P<month>{MONTH})\.? (?P<day>\d\d?){ORDINAL}
-    |(?P<leading_day>\d\d?){ORDINAL}[ -](?P<trailing_month>{MONTH}))(?:[ ,-]{{1,3}}(?P<year>20\d\d)\b)?
-    |(?P<iso>20\d\d-\d\d-\d\d)
-    |(?P<first>\d\d?)(?:/|[.-](?=\d\d?[.-]\d\d))(?P<second>\d\d?)
-    (?:[/.-](?:20)?(?P<short_year>\d\d))?\b)
-    |(?P<day_name>{DAY_NAME}))
+    (?a)\b(?:{DAY_NAME}[.,\s]{{1,3}}){{0,2}}
+    (?:{WRITTEN_DATE}|(?P<iso>20\d\d-\d\d-\d\d)|{NUMERIC_DATE})
+    |\b(?P<day_name>{DAY_NAME})
 """)
 
 

@@ -3,7 +3,13 @@
 import re
 from collections.abc import Iterator, Sequence
 
-from flipcrate.parsing.addresses import ADDRESS_LINE, POSTAL_CODE, STREET_START, parse_address
+from flipcrate.parsing.addresses import (
+    ADDRESS_LINE,
+    MAX_ADDRESS_LENGTH,
+    POSTAL_CODE,
+    STREET_START,
+    parse_address,
+)
 from flipcrate.parsing.layout import Layout
 from flipcrate.parsing.regions import STATE, STATE_CODE
 from flipcrate.parsing.results import ParsedAddress
@@ -33,7 +39,7 @@ NAME_AND_CITY = re.compile(rf"(?m)^[^\d\n]{{1,40}} [-–] ([A-Z][A-Za-z .'-]{{1,
 
 
 def find_destination(layout: Layout) -> ParsedAddress | None:
-    texts = [line.text for line in layout.lines]
+    texts = [line.text[:MAX_ADDRESS_LENGTH] for line in layout.lines]
     labelled_addresses = list(read_labelled_addresses(texts, DESTINATION_LABEL))
     for addresses in (labelled_addresses, read_labelled_addresses(texts, SECTION_LABEL)):
         if complete_address := next((each for each in addresses if each.postal_code), None):

@@ -6,13 +6,19 @@ from datetime import date
 from flipcrate.parsing.dates import DATE, resolve_date
 from flipcrate.parsing.text import compile_pattern
 
-ETA_LABEL = compile_pattern(r"""
-    \b(?:(?:estimated|est\.?|expected|scheduled|guaranteed|anticipated|new) (?:for )?(?:delivery|arrival)
-    |arriv(?:es?|ing|al)|delivery(?= date| estimate| by| on| is| to you|:)|eta|expected|get it
-    |be delivered|be with you|to deliver|delivers|for delivery)\b
-    (?:[\s:,-]{1,3}(?:date|day|estimate|window|time|is|by|on|or|before|between|for|of|to you|around
-    |the|end of day|your (?:order|package|item))\b){0,6}[\s:,-]{1,4}
-""")
+ETA_PHRASE = r"""
+    (?:estimated|est\.?|expected|scheduled|guaranteed|anticipated|new|for) delivery
+    |delivery(?= date| estimate| by| on| is| to you|:)
+    |arriv(?:es?|ing|al)|eta|expected|get it|be delivered|be with you|to deliver|delivers
+"""
+# The words between the phrase and its date, as in "delivery date is on or before".
+FILLER = r"""
+    date|day|estimate|window|time|is|by|on|or|before|between|around|for|of|the|to you
+    |end of day|your (?:order|package|item)
+"""
+ETA_LABEL = compile_pattern(
+    rf"\b(?:{ETA_PHRASE})\b(?:[\s:,-]{{1,3}}(?:{FILLER})\b){{0,6}}[\s:,-]{{1,4}}"
+)
 RANGE_SEPARATOR = compile_pattern(r" ?(?:[-–—]|to|and|through) ?")
 # The "14" of "March 10 - 14".
 LAST_DAY = compile_pattern(r"\d\d?\b(?![:/]| ?[ap]\.?m)")

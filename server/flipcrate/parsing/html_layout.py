@@ -1,19 +1,26 @@
 """Reads an HTML body into a Layout."""
 
 import re
+from functools import lru_cache
+from typing import NamedTuple
 
 from lxml import etree
 
 from flipcrate.parsing.columns import pair_labels_with_values
 from flipcrate.parsing.html_markup import read_markup
-from flipcrate.parsing.layout import MAX_LINE_COUNT, MAX_LINE_LENGTH, Layout, Line
+from flipcrate.parsing.layout import MAX_LINE_LENGTH, Layout, Line, truncate_lines
+from flipcrate.parsing.plain_layout import read_plain_text
 from flipcrate.parsing.text import clean_text, compile_pattern, split_word_list
 
+# Before white space collapses, which in indented HTML is most of a line.
+MAX_RAW_LINE_LENGTH = 10 * MAX_LINE_LENGTH
 CELL_TAGS = split_word_list("td th")
 BLOCK_TAGS = CELL_TAGS | split_word_list("""
     address article blockquote body br center dd div dl dt footer h1 h2 h3 h4 h5 h6 header hr li
     ol p pre section table tr ul
 """)
+BLOCK_STYLE = compile_pattern(r"display ?: ?(?:block|table)")
+FLEX_STYLE = compile_pattern(r"display ?: ?flex")
 BOLD_TAGS = split_word_list("b h1 h2 h3 h4 h5 h6 strong")
 BOLD_STYLE = compile_pattern(r"font-weight: ?(?:bold|[6-9]00)")
 # Hidden elements are preheaders and responsive duplicates. Struck-out ones are list prices.
@@ -22,7 +29,8 @@ SKIPPED_STYLE = compile_pattern(r"display ?: ?none|line-through")
 SKIPPED_CLASS = compile_pattern(r"strike|line-through")
 # libxml2 discards what follows these tags, and forwarded mail nests one document in another.
 DOCUMENT_END = compile_pattern(r"</(?:body|html)>")
-WHOLE_AMOUNT_END = re.compile(r"[$£€] ?[\d,]+$")
+WHOLE_AMOUNT = re.compile(r"[$£€]\s*[\d,]+\s*$")
+CENTS = re.compile(r"\s*\d\d\s*")
 
 
 def read_html(html: str) -> Layout:
@@ -35,22 +43,36 @@ def read_html(html: str) -> Layout:
     collector = LineCollector()
     collector.read_tree(root)
     return Layout(
-        lines=pair_labels_with_values(collector.lines[:MAX_LINE_COUNT]),
+        lines=pair_labels_with_values(truncate_lines(collector.lines)),
         urls=tuple(link.get("href", "") for link in root.iter("a")),
         markup=read_markup(root) if "schema.org" in html else (),
     )
 
 
-def is_skipped(element: etree._Element) -> bool:
-    return bool(
-        element.tag in SKIPPED_TAGS
-        or SKIPPED_STYLE.search(element.get("style", ""))
-        or SKIPPED_CLASS.search(element.get("class", ""))
+class Display(NamedTuple):
+    is_skipped: bool = False
+    is_block: bool = False
+    is_bold: bool = False
+    # The children of a flex container are laid out as blocks, whatever their tag.
+    is_flex_container: bool = False
+
+
+class OpenElement(NamedTuple):
+    tag: str
+    display: Display
+    is_block: bool
+
+
+# Templates repeat a few styles thousands of times.
+@lru_cache(maxsize=2048)
+def compute_display(tag: str, style: str, class_names: str) -> Display:
+    is_skipped = tag in SKIPPED_TAGS or SKIPPED_STYLE.search(style)
+    return Display(
+        is_skipped=bool(is_skipped or SKIPPED_CLASS.search(class_names)),
+        is_block=tag in BLOCK_TAGS or bool(BLOCK_STYLE.search(style)),
+        is_bold=tag in BOLD_TAGS or bool(BOLD_STYLE.search(style)),
+        is_flex_container=bool(FLEX_STYLE.search(style)),
     )
-
-
-def is_bold(element: etree._Element) -> bool:
-    return element.tag in BOLD_TAGS or bool(BOLD_STYLE.search(element.get("style", "")))
 
 
 class LineCollector:
@@ -58,13 +80,13 @@ class LineCollector:
 
     def __init__(self) -> None:
         self.lines: list[Line] = []
-        self.open_elements: list[etree._Element] = []
+        self.open_elements = [OpenElement("document", Display(), is_block=True)]
         self.start_line()
 
     def start_line(self) -> None:
-        self.fragments: list[str] = []
+        self.text = ""
         # The innermost elements around the line's first text, which decide its emphasis.
-        self.text_parents: list[etree._Element] = []
+        self.text_parents: list[OpenElement] = []
         self.shared_depth = len(self.open_elements)
         self.is_next_cell = False
         self.has_row_started = False
@@ -75,69 +97,63 @@ class LineCollector:
         for event, element in walker:
             if event == "end":
                 self.close_element(element)
-            elif is_skipped(element):
+            elif self.open_element(element).is_skipped:
                 walker.skip_subtree()
-            else:
-                self.open_element(element)
         self.end_line()
 
-    def open_element(self, element: etree._Element) -> None:
+    def open_element(self, element: etree._Element) -> Display:
         tag = element.tag
-        if tag in BLOCK_TAGS:
+        style, class_names = element.get("style", ""), element.get("class", "")
+        display = compute_display(tag, style[:MAX_LINE_LENGTH], class_names[:MAX_LINE_LENGTH])
+        is_block = display.is_block or self.open_elements[-1].display.is_flex_container
+        if is_block:
             self.end_line()
+        self.open_elements.append(OpenElement(tag, display, is_block))
+        if display.is_skipped:
+            return display
         if tag == "tr":
             self.has_row_started = True
-        elif tag in CELL_TAGS and not self.has_row_started:
-            self.is_next_cell = True
-        elif tag == "img" and not self.fragments:
+        elif tag in CELL_TAGS:
+            self.is_next_cell = not self.has_row_started
+        elif tag == "img" and not self.text:
             alternative_text = clean_text(element.get("alt", "")[:MAX_LINE_LENGTH])
             self.image_text = alternative_text or self.image_text or ""
-        self.open_elements.append(element)
         self.add_text(element.text)
+        return display
 
     def close_element(self, element: etree._Element) -> None:
-        was_opened = self.open_elements and self.open_elements[-1] is element
-        if was_opened:
-            if element.tag in BLOCK_TAGS:
-                self.end_line()
-            self.open_elements.pop()
-        if not self.fragments:
+        if self.open_elements.pop().is_block:
+            self.end_line()
+        if not self.text:
             self.shared_depth = min(self.shared_depth, len(self.open_elements))
         self.add_text(element.tail)
 
     def add_text(self, text: str | None) -> None:
-        if not text or not self.open_elements or (text.isspace() and not self.fragments):
+        if not text or (not self.text and text.isspace()) or len(self.text) > MAX_RAW_LINE_LENGTH:
             return
-        if not self.fragments:
+        if not self.text:
             self.text_parents = self.open_elements[-3:]
         parent_tag = self.open_elements[-1].tag
-        if parent_tag == "pre":
-            for line_text in text.splitlines():
-                self.fragments.append(line_text)
-                self.end_line()
-        elif parent_tag == "sup" and self.is_cents(text.strip()):
-            self.fragments = ["".join(self.fragments).rstrip(), ".", text.strip()]
+        if parent_tag == "pre" and "\n" in text:
+            self.end_line()
+            self.lines += read_plain_text(text).lines
+        elif parent_tag == "sup" and CENTS.fullmatch(text) and WHOLE_AMOUNT.search(self.text[-50:]):
+            self.text = f"{self.text.rstrip()}.{text.strip()}"
         else:
-            self.fragments.append(text)
-
-    def is_cents(self, superscript: str) -> bool:
-        preceding_text = clean_text("".join(self.fragments[-5:]))
-        return bool(re.fullmatch(r"\d\d", superscript) and WHOLE_AMOUNT_END.search(preceding_text))
+            self.text += text
 
     def end_line(self) -> None:
-        if not self.fragments:
+        if not self.text:
             return
-        text = clean_text("".join(self.fragments))
-        self.fragments = []
-        if text:
-            self.lines.append(
-                Line(
-                    text=text[:MAX_LINE_LENGTH],
-                    shared_depth=self.shared_depth,
-                    is_next_cell=self.is_next_cell,
-                    is_link=any(parent.tag == "a" for parent in self.text_parents),
-                    is_bold=any(map(is_bold, self.text_parents)),
-                    image_text=self.image_text,
-                )
+        self.text = clean_text(self.text)[:MAX_LINE_LENGTH]
+        if self.text:
+            line = Line(
+                text=self.text,
+                shared_depth=self.shared_depth,
+                is_next_cell=self.is_next_cell,
+                is_link=any(parent.tag == "a" for parent in self.text_parents),
+                is_bold=any(parent.display.is_bold for parent in self.text_parents),
+                image_text=self.image_text,
             )
+            self.lines.append(line)
             self.start_line()

@@ -1,12 +1,13 @@
 """Groups tokens into blocks: text that may name a product, and the details printed after it."""
 
+from bisect import bisect
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
+from itertools import pairwise, zip_longest
 
-from flipcrate.parsing.sections import Section, match_heading
+from flipcrate.parsing.sections import CANCELED_STATUS, Section, match_heading
 from flipcrate.parsing.summary_rows import Charge, classify_label
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.titles import matches_image
 from flipcrate.parsing.tokens import Token, TokenType
 
 MAX_CONSECUTIVE_NOTES = 5
@@ -16,10 +17,9 @@ TEXT_TYPES = (TokenType.NAME, TokenType.NOTE)
 # An item's own "Total" or "Refunded" is its price. Its shipping or discount is not.
 PRICE_CHARGES = (Charge.UNKNOWN, Charge.SUBTOTAL, Charge.TOTAL, Charge.REFUND)
 OTHER_PRICE_LABEL = compile_pattern(r"""
-    (?:was|reg\.?|regular(?:ly)?|list|msrp|rrp|orig\.?|original(?:ly)?|retail|typical|(?:you )?saved?
-    |comp(?:\.|are|arable)? (?:at|value))(?: price)?:?
+    (?:was|reg\.?|regular(?:ly)?|list|msrp|rrp|orig\.?|original(?:ly)?|retail|typical
+    |(?:you )?saved?|comp(?:\.|are|arable)? (?:at|value))(?: price)?:?
 """)
-CANCELED_STATUS = compile_pattern(r"(?:status: )?(?:cancell?ed|refunded|out of stock|unavailable)")
 
 
 @dataclass
@@ -46,7 +46,8 @@ def is_detail(token: Token) -> bool:
 def list_blocks(tokens: Sequence[Token], summary_indexes: range) -> list[Block]:
     blocks = []
     for section, run in split_runs(tokens, summary_indexes):
-        run_blocks = merge_split_blocks(split_blocks(remove_other_amounts(run), section))
+        item_tokens = move_leading_quantities(remove_other_amounts(run))
+        run_blocks = merge_split_blocks(split_blocks(item_tokens, section))
         mark_canceled_blocks(run_blocks, run)
         blocks += run_blocks
     return blocks
@@ -94,6 +95,17 @@ def labels_other_amount(token: Token) -> bool:
     return is_charge or bool(OTHER_PRICE_LABEL.fullmatch(token.text))
 
 
+def move_leading_quantities(run: list[Token]) -> list[Token]:
+    """Move a quantity that is printed between an item's image and its title behind the title."""
+    tokens = list(run)
+    for index, (token, next_token) in enumerate(pairwise(run)):
+        follows_image = token.type is TokenType.QUANTITY and token.line.image_text is not None
+        is_alone = index == 0 or run[index - 1].line is not token.line
+        if follows_image and is_alone and next_token.type is TokenType.NAME:
+            tokens[index : index + 2] = next_token, token
+    return tokens
+
+
 def split_blocks(run: list[Token], section: Section) -> list[Block]:
     blocks = [Block(section)]
     for index, token in enumerate(run):
@@ -130,7 +142,8 @@ def merge_split_blocks(blocks: list[Block]) -> list[Block]:
 
 
 def continues_block(previous: Block, block: Block) -> bool:
-    if any(map(matches_image, block.head)) or len(block.head) > MAX_CONSECUTIVE_NOTES:
+    has_own_image = any(token.line.matches_image for token in block.head)
+    if has_own_image or len(block.head) > MAX_CONSECUTIVE_NOTES:
         return False
     if {token.text for token in previous.head} & {token.text for token in block.head}:
         return False
@@ -141,13 +154,18 @@ def continues_block(previous: Block, block: Block) -> bool:
 
 def mark_canceled_blocks(blocks: list[Block], run: list[Token]) -> None:
     """Apply each "Canceled" status to the item before or after it, whichever it is nested with."""
-    for token, next_token in zip(run, [*run[1:], None], strict=False):
+    detail_line_indexes = [block.details[0].line_index for block in blocks]
+    for token, next_token in zip_longest(run, run[1:]):
         if token.type is not TokenType.NOTE or not CANCELED_STATUS.fullmatch(token.text):
             continue
-        earlier = [each for each in blocks if each.details[0].line_index <= token.line_index]
-        is_heading = next_token and next_token.line.shared_depth >= token.line.shared_depth
-        is_inside_item = next_token and is_detail(next_token)
-        for block in (
-            blocks[len(earlier) :][:1] if is_heading and not is_inside_item else earlier[-1:]
-        ):
-            block.section = Section.CANCELED
+        next_index = bisect(detail_line_indexes, token.line_index)
+        has_next_block = next_index < len(blocks)
+        is_nested_with_next = (
+            next_token
+            and not is_detail(next_token)
+            and next_token.line.shared_depth >= token.line.shared_depth
+        )
+        if has_next_block and (is_nested_with_next or token in blocks[next_index].head):
+            blocks[next_index].section = Section.CANCELED
+        elif next_index:
+            blocks[next_index - 1].section = Section.CANCELED

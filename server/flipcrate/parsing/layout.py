@@ -7,10 +7,15 @@ from itertools import accumulate
 from typing import Any
 from urllib.parse import unquote
 
+from flipcrate.parsing.text import make_comparison_key
+
 # These limits bound the work of every extractor, whatever the size of the message.
 MAX_LINE_LENGTH = 1500
 MAX_LINE_COUNT = 3000
+MAX_TEXT_LENGTH = 60_000
 MAX_URL_COUNT = 300
+
+MIN_IMAGE_MATCH_LENGTH = 8
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,6 +32,14 @@ class Line:
     is_continuation: bool = False
     # Alternative text of the image directly before the line; None without an image.
     image_text: str | None = None
+
+    @property
+    def matches_image(self) -> bool:
+        """A product's image usually has the product's title as its alternative text."""
+        if not self.image_text:
+            return False
+        key = make_comparison_key(self.text)
+        return len(key) >= MIN_IMAGE_MATCH_LENGTH and key in make_comparison_key(self.image_text)
 
 
 @dataclass(frozen=True)
@@ -51,3 +64,8 @@ class Layout:
 
     def get_line_index(self, text_offset: int) -> int:
         return bisect(self.line_end_offsets, text_offset)
+
+
+def truncate_lines(lines: list[Line]) -> list[Line]:
+    end_offsets = list(accumulate(len(line.text) for line in lines[:MAX_LINE_COUNT]))
+    return lines[: bisect(end_offsets, MAX_TEXT_LENGTH)]

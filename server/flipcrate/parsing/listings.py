@@ -4,10 +4,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 from itertools import permutations
 
+from flipcrate.parsing.amounts import FREE, ZERO
 from flipcrate.parsing.item_blocks import Block, is_detail
 from flipcrate.parsing.sections import Section
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.titles import find_title_index, matches_image, read_title
+from flipcrate.parsing.titles import find_title_index, read_title
 from flipcrate.parsing.tokens import Token, TokenType
 from flipcrate.parsing.wording import is_variant
 
@@ -17,7 +18,9 @@ MAX_PRICE_COUNT = 6
 UNIT_PRICE_PREFIX = compile_pattern(r"(?:unit (?:price|cost)|price (?:each|per \w+)|each):?|[x×@]")
 UNIT_PRICE_SUFFIX = compile_pattern(r"(?:ea|each|per (?:item|unit))\b(?!:)")
 SIZE = compile_pattern(r"(?:[a-z]{1,2} ?)?\d{1,2}(?:\.\d)?(?: ?[a-z]{1,2})?|\d?x*[sml]")
-PRODUCT_CODE = compile_pattern(r"(?=\S*\d)[\w./-]{5,}")
+PRODUCT_CODE = compile_pattern(r"^(?=\S*\d)[\w.-]{6,}$|\d{5}")
+# A quantity printed like an amount: "3.00".
+DECIMAL_COUNT = compile_pattern(r"\d{1,3}\.00$")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -44,7 +47,7 @@ class Listing:
 def read_listing(block: Block) -> Listing:
     title_index = find_title_index(block.head, block.details[0])
     title = read_title(block.head, title_index)
-    prices = tuple(token.amount.value for token in block.details if token.amount)[:MAX_PRICE_COUNT]
+    prices = list_prices(block)
     quantity = find_quantity(block, title_index, prices)
     if quantity is None:
         title, quantity = split_trailing_quantity(title, prices)
@@ -59,9 +62,16 @@ def read_listing(block: Block) -> Listing:
         or find_labelled_unit_price([block.head[-1], *block.details]),
         section=block.section,
         has_properties=bool(block.list_detail_types() & property_types),
-        has_image=matches_image(block.head[title_index]),
+        has_image=block.head[title_index].line.matches_image,
         line_index=block.head[title_index].line_index,
     )
+
+
+def list_prices(block: Block) -> tuple[Decimal, ...]:
+    prices = tuple(token.amount.value for token in block.details if token.amount)
+    is_free = any(FREE.fullmatch(token.text) for token in (*block.head[-1:], *block.details))
+    is_gift = is_free and not prices and block.list_details(TokenType.QUANTITY)
+    return (ZERO,) if is_gift else prices[:MAX_PRICE_COUNT]
 
 
 def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -> int | None:
@@ -72,8 +82,9 @@ def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -
         cells = block.head[:title_index][-2:] + cells
     numbers = [int(Decimal(token.text)) for token in cells if token.type is TokenType.NUMBER]
     # Of "Size | Qty" or "Ordered | Shipped", the last column counts, unless the prices prove one.
-    proven_numbers = [number for number in numbers if find_unit_price(prices, number)]
-    return (proven_numbers or numbers)[-1] if numbers else None
+    decimal_numbers = [int(Decimal(each.text)) for each in cells if DECIMAL_COUNT.match(each.text)]
+    proven_numbers = [each for each in decimal_numbers + numbers if find_unit_price(prices, each)]
+    return next(reversed(proven_numbers or numbers), None)
 
 
 def split_trailing_quantity(title: str, prices: tuple[Decimal, ...]) -> tuple[str, int | None]:
@@ -123,7 +134,7 @@ def read_variant(block: Block, title: str, title_index: int) -> str:
 def is_unlabelled_variant(token: Token, title: str) -> bool:
     if token.type is TokenType.NAME:
         is_new_text = token.text not in title or is_variant(token.text)
-        return is_new_text and not PRODUCT_CODE.fullmatch(token.text)
+        return is_new_text and not PRODUCT_CODE.search(token.text)
     return not is_detail(token) and all(map(SIZE.fullmatch, token.text.split(" / ")))
 
 

@@ -11,12 +11,13 @@ from flipcrate.parsing.layout import Layout
 from flipcrate.parsing.plain_layout import read_plain_text
 
 # The standard parser compares every line with every open boundary, so nesting multiplies its cost.
-MAX_MULTIPART_COUNT = 50
+MAX_CONTAINER_COUNT = 25
+CONTAINER_TYPES = (b"multipart/", b"message/rfc822")
 BODY_READERS = {"text/html": read_html, "text/plain": read_plain_text}
 
 
 def read_message(raw_message: bytes) -> Message:
-    is_too_complex = raw_message.lower().count(b"multipart/") > MAX_MULTIPART_COUNT
+    is_too_complex = sum(map(raw_message.lower().count, CONTAINER_TYPES)) > MAX_CONTAINER_COUNT
     return BytesParser(policy=HEADER_POLICY).parsebytes(raw_message, headersonly=is_too_complex)
 
 

@@ -1,30 +1,35 @@
 """Finds order numbers, and reduces them to a matching key."""
 
 import re
+from itertools import islice
 from typing import NamedTuple
 
 from flipcrate.parsing.layout import Layout
 from flipcrate.parsing.text import compile_pattern, make_comparison_key
 
+MAX_MENTION_COUNT = 200
 # A store prefix such as "SP" or "BBY01" that only some of an order's emails print.
 STORE_PREFIX = re.compile(r"^(?:[A-Z]{3}\d\d(?=\d{12}$)|[A-Z]+(?=\d{4,}$))")
 
-# Has a digit, and is neither a date nor the start of an amount.
-NUMBER = r"""
-    (?!\d{1,2}-\d{1,2}-\d{2,4}\b|\d{4}-\d\d-\d\d\b|(?:1-)?\d{3}-\d{3}-\d{4}\b|\d\d?(?:st|nd|rd|th)\b)
-    (?P<number>(?=[a-z_-]{0,20}\d)[a-z0-9][a-z0-9_-]{1,38}[a-z0-9])(?![\w%-]|[/.,:]\d|\.\.\.|…)
+DATE_OR_PHONE = r"\d\d?-\d\d?-\d{2,4}|\d{4}-\d\d-\d\d|(?:1-)?\d{3}-\d{3}-\d{4}"
+NUMERAL = r"\d+(?-i:s|st|nd|rd|th)"
+# Has a digit, and is not the start of an amount, a time or a truncated number.
+NUMBER = rf"""
+    (?!(?:{DATE_OR_PHONE}|{NUMERAL})(?![\w-]))(?=[a-z_-]{{0,20}}\d)
+    (?P<number>[a-z0-9][a-z0-9_-]{{1,38}}[a-z0-9])(?![\w%-]|[/.,:]\d|\.\.\.|…)
 """
 NUMBER_WORD = r"(?:number|num\b|nr\b|no\b|n[°º]|id\b|ref(?:erence)?(?: number)?|code|#)"
 SEPARATOR = r"(?: is)?[\s:#.(\[-]{0,6}"
+# Without "number" or "#", it must be longer, and not start a name such as "2024 Topps Chrome".
+UNMARKED_NUMBER_START = r"(?=[a-z-]{0,12}\d[\w-]{3})(?!\d{1,5} (?-i:[A-Z]))"
 ORDER_LABEL = compile_pattern(rf"""
-    \b(?<!purchase )(?:pre-?)?order
-    (?:(?: confirmation)? ?{NUMBER_WORD}{SEPARATOR}
-    |(?: confirmation| confirmed)?[\s:(\[-]{{1,3}}(?:\#\s?|(?=[a-z-]{{0,12}}\d[\w-]{{3}})(?!\d+ (?-i:[A-Z]))))
-    {NUMBER}
+    \b(?<!purchase )(?:pre-?)?order(?: confirmation| confirmed)?
+    (?: ?{NUMBER_WORD}{SEPARATOR}|[\s:(\[-]{{1,3}}(?:#\s?|{UNMARKED_NUMBER_START})){NUMBER}
 """)
 SECONDARY_LABEL = compile_pattern(rf"""
     \b(?:(?:confirmation|receipt|invoice|purchase(?: order)?|transaction|reference) ?{NUMBER_WORD}
-    |(?<=\n)id(?=:)|bestellnummer|numéro de commande|número de pedido){SEPARATOR}{NUMBER}
+    |(?<=\n)(?:id|invoice|confirmation)(?=:)
+    |bestellnummer|numéro de commande|número de pedido){SEPARATOR}{NUMBER}
 """)
 HASH_NUMBER = compile_pattern(rf"\# ?{NUMBER}")
 URL_PARAMETER = compile_pattern(rf"[?&]order_?(?:id|number|num|no)={NUMBER}")
@@ -48,7 +53,7 @@ def find_order_mentions(subject: str, layout: Layout, retailer_pattern: str) -> 
             spellings.setdefault(normalize_order_number(match["number"]), match["number"]),
             layout.get_line_index(match.start()),
         )
-        for match in ORDER_LABEL.finditer(layout.text)
+        for match in islice(ORDER_LABEL.finditer(layout.text), MAX_MENTION_COUNT)
     ]
     if mentions:
         return keep_similar_numbers(mentions, subject)

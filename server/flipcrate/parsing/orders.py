@@ -87,7 +87,7 @@ def divide_shared_total(
 
 def read_listings(tokens: list[Token], summary: Summary) -> list[Listing]:
     listings = map(read_listing, list_blocks(tokens, summary.token_indexes))
-    # No advertisement has a quantity, so a listing with one outweighs a heading such as "Top picks".
+    # No advertisement has a quantity, so a quantity outweighs a heading such as "Top picks".
     return [each for each in listings if each.section is not Section.RECOMMENDED or each.quantity]
 
 

@@ -4,10 +4,12 @@ import re
 from html import unescape
 
 from flipcrate.parsing.columns import pair_labels_with_values
-from flipcrate.parsing.layout import MAX_LINE_COUNT, MAX_LINE_LENGTH, Layout, Line
+from flipcrate.parsing.layout import MAX_LINE_COUNT, MAX_LINE_LENGTH, Layout, Line, truncate_lines
 from flipcrate.parsing.text import clean_text
 
 BODY_DEPTH, PARAGRAPH_DEPTH, ROW_DEPTH = range(3)
+# Many rows are blank, or held only a link.
+MAX_ROW_COUNT = 5 * MAX_LINE_COUNT
 # Mail clients wrap text at 72 to 78 columns.
 WRAPPED_LINE_LENGTHS = range(62, 79)
 
@@ -24,7 +26,7 @@ COLUMN_GAP = re.compile(r"\t| {3,}| {2}(?=[-$£€\d])|(?<=\d) {2}|\.{4,}")
 def read_plain_text(text: str) -> Layout:
     lines: list[Line] = []
     previous_row = ""
-    for raw_row in IMAGE.sub("", URL.sub("", text)).splitlines():
+    for raw_row in IMAGE.sub("", URL.sub("", text)).splitlines()[:MAX_ROW_COUNT]:
         row = remove_decoration(raw_row.strip()[:MAX_LINE_LENGTH])
         cells = split_cells(row)
         if cells:
@@ -35,10 +37,10 @@ def read_plain_text(text: str) -> Layout:
             )
             lines.append(first_line)
             lines += [Line(cell, shared_depth=ROW_DEPTH, is_next_cell=True) for cell in cells[1:]]
-        if len(lines) >= MAX_LINE_COUNT:
-            break
         previous_row = " ".join(cells)
-    return Layout(lines=pair_labels_with_values(lines), urls=tuple(URL.findall(text)))
+    return Layout(
+        lines=pair_labels_with_values(truncate_lines(lines)), urls=tuple(URL.findall(text))
+    )
 
 
 def remove_decoration(row: str) -> str:

@@ -1,34 +1,57 @@
 """Tells mail about purchased goods from receipts and notices that only resemble it."""
 
-from flipcrate.parsing.classification import NOTICE_SUBJECT
+from flipcrate.parsing.candidates import is_marketing
 from flipcrate.parsing.layout import Layout
+from flipcrate.parsing.order_numbers import ORDER_LABEL
 from flipcrate.parsing.results import EmailKind, ParsedEmail
+from flipcrate.parsing.retailers import is_listed_sender, is_personal_address
+from flipcrate.parsing.subjects import BARE_ORDER_SUBJECT, NOTICE_SUBJECT
 from flipcrate.parsing.text import compile_pattern
 
+# Banks, clinics and software vendors print reference numbers too, but do not write like this.
+STORE_WORDING = compile_pattern(r"""
+    \b(?:your (?:\S+ ){0,3}(?:(?:pre-?)?order|purchase|items?|package|parcel)
+    |you (?:purchased|bought|ordered)|for (?:shopping|ordering)|order (?:confirm\w+|summary))\b
+""")
 SERVICE_WORDING = compile_pattern(r"""
-    \b(?:renews|(?:auto-?|automatically )renew\w*|renew automatically|billing (?:period|cycle)
-    |next (?:billing|payment) date|your subscription|(?:monthly|annual|yearly) (?:plan|subscription)
-    |(?:trip|base) fare|check-in|boarding pass|general admission|your tickets|(?:driver|courier) tip)\b
+    (?m)\b(?:renews|(?:auto-?|automatically )renew\w*|renew automatically|your subscription
+    |billing (?:period|cycle)|next (?:billing|payment) date|(?:monthly|annual) (?:plan|subscription)
+    |(?:trip|base) fare|check-in|boarding pass|general admission|your tickets)\b|^tip$
 """)
 PICKUP_WORDING = compile_pattern(r"""
-    (?m)^(?:(?:store |curbside |order )?pick ?up (?:location|person|details|store|address|instructions)
-    |pick(?:ing)? ?(?:it )?up (?:at|from)\b)
+    (?m)^(?:store |curbside |order )?pick ?up (?:location|person|details|store|address|instructions)
+    |^pick(?:ing)? ?(?:it )?up (?:at|from)\b
 """)
-# A subject that is only "Your Acme order #123" heads a confirmation.
-BARE_ORDER_SUBJECT = compile_pattern(r"^(?:your )?(?:\S+ ){0,3}order(?: of .*| ?#? ?\S*\d\S*)?\W?$")
 
 
 def is_purchase(email: ParsedEmail, layout: Layout, *, is_announced: bool) -> bool:
-    """`is_announced` is False if the kind of `email` is assumed, because no wording names one."""
-    if email.kind is not EmailKind.ORDER or not email.orders:
-        return bool(email.orders or email.shipments)
-    order = email.orders[0]
-    is_delivered = email.ship_to or email.eta or email.is_store_pickup or order.shipping is not None
-    if not is_delivered and SERVICE_WORDING.search(layout.text):
-        return False
-    if is_announced:
+    """`is_announced` is False if no wording names a kind, so that `order` is only assumed."""
+    if email.shipments:
         return True
-    subject = email.headers.subject
+    if not email.orders or not is_from_store(email, layout):
+        return False
+    if email.kind is not EmailKind.ORDER:
+        return True
+    return not is_service(email, layout) and (is_announced or is_plain_receipt(email))
+
+
+def is_from_store(email: ParsedEmail, layout: Layout) -> bool:
+    sender, subject = email.headers.sender, email.headers.subject
+    # A friend or an advertisement can mention an order, but does not itemize it.
+    if is_personal_address(sender) or (email.kind is EmailKind.ORDER and is_marketing(subject)):
+        return any(order.items or order.total for order in email.orders)
+    text = f"{subject}\n{layout.text}"
+    return is_listed_sender(sender) or bool(ORDER_LABEL.search(text) or STORE_WORDING.search(text))
+
+
+def is_service(email: ParsedEmail, layout: Layout) -> bool:
+    has_shipping_charge = email.orders[0].shipping is not None
+    has_goods = email.ship_to or email.eta or email.is_store_pickup or has_shipping_charge
+    return not has_goods and bool(SERVICE_WORDING.search(layout.text))
+
+
+def is_plain_receipt(email: ParsedEmail) -> bool:
+    order, subject = email.orders[0], email.headers.subject
     if order.total is None or NOTICE_SUBJECT.search(subject):
         return False
     return bool(BARE_ORDER_SUBJECT.match(subject)) or not order.needs_review

@@ -3,18 +3,24 @@
 from collections.abc import Callable, Iterator
 from decimal import ROUND_HALF_UP, Decimal
 from itertools import product
+from operator import itemgetter
 from typing import NamedTuple
 
+from flipcrate.parsing.amounts import ZERO
 from flipcrate.parsing.listings import Listing
 from flipcrate.parsing.results import ParsedItem
 from flipcrate.parsing.sections import Section
-from flipcrate.parsing.summaries import ZERO, Summary
+from flipcrate.parsing.summaries import Summary
+
+PriceSelector = Callable[[tuple[Decimal, ...]], Decimal]
 
 # The most that sales tax adds to the lines of an email that prints a total and no tax.
 MAX_UNPRINTED_TAX_RATE = Decimal("0.15")
-# The most listings without a quantity that arithmetic may discard from the start of a list.
+# The most listings without a quantity that arithmetic may discard from each end of a list.
 MAX_LEADING_ADVERTISEMENTS = 3
 MAX_TRAILING_ADVERTISEMENTS = 12
+# Of a listing's several prices, the one paid is most often the lowest, then the last printed.
+PRICE_SELECTORS: tuple[PriceSelector, ...] = (min, itemgetter(-1), itemgetter(0), max)
 
 
 class Reconciliation(NamedTuple):
@@ -26,7 +32,7 @@ class Reconciliation(NamedTuple):
 class PriceReading(NamedTuple):
     """One way to read the prices of all listings: a store is consistent within an email."""
 
-    select_price: Callable[[tuple[Decimal, ...]], Decimal]
+    select_price: PriceSelector
     is_unit_price: bool
 
     def compute_line_total(self, listing: Listing) -> Decimal:
@@ -40,7 +46,7 @@ def reconcile_items(
     listings: list[Listing], summary: Summary, prints_unit_prices: bool
 ) -> Reconciliation:
     meanings = (True,) if prints_unit_prices else (True, False)
-    readings = [PriceReading(*each) for each in product((min, max), meanings)]
+    readings = [PriceReading(*each) for each in product(PRICE_SELECTORS, meanings)]
     likely_listings = select_likely_listings(listings)
     searches = (
         (matches_exactly, list_selections(listings)),

@@ -16,7 +16,8 @@ class Retailer:
     prints_unit_prices: bool = False
 
 
-AMAZON_DOMAINS = ("amazon.com", "amazon.ca", "amazon.co.uk", "amazon.com.au", "amazon.de")
+AMAZON_SUFFIXES = ("com", "ca", "com.mx", "co.uk", "de", "es", "fr", "it", "co.jp", "com.au")
+AMAZON_DOMAINS = tuple(f"amazon.{suffix}" for suffix in AMAZON_SUFFIXES)
 
 RETAILERS = (
     Retailer("Academy Sports + Outdoors", ("academy.com",)),
@@ -96,4 +97,9 @@ NON_STORE_DOMAINS = split_word_list("""
     dominos.com doordash.com eventbrite.com expedia.com grubhub.com klarna.com lyft.com
     lyftmail.com paypal.co.uk paypal.com sezzle.com ticketmaster.com toasttab.com uber.com
     venmo.com zip.co
+""")
+
+PERSONAL_DOMAINS = split_word_list("""
+    aol.com gmail.com hotmail.com icloud.com live.com me.com outlook.com proton.me protonmail.com
+    yahoo.com
 """)

@@ -5,6 +5,7 @@ from itertools import combinations
 from flipcrate.parsing.results import ParsedHeaders
 from flipcrate.parsing.retailer_table import (
     NON_STORE_DOMAINS,
+    PERSONAL_DOMAINS,
     PLATFORM_DOMAINS,
     RETAILERS,
     Retailer,
@@ -36,6 +37,10 @@ def is_listed_sender(address: str) -> bool:
 
 def is_non_store(address: str) -> bool:
     return get_registered_domain(address) in NON_STORE_DOMAINS
+
+
+def is_personal_address(address: str) -> bool:
+    return get_registered_domain(address) in PERSONAL_DOMAINS
 
 
 def identify_retailer(headers: ParsedHeaders) -> Retailer:

@@ -21,20 +21,22 @@ class Section(Enum):
 ITEMS = r"(?:item|product)(?:s|\(s\))?"
 HEADINGS = {
     Section.RECOMMENDED: r"""
-        \byou(?:'ll| may| might| will)(?: also)? (?:like|love|need|enjoy|be interested)
-        |\balso (?:bought|viewed|like)|\brecommend(?:ed|ations)\b|^we recommend|\brelated (?:to|items)
-        |\b(?:picks?|picked|just|more|deals|selected|suggested) for you\b|^top picks|^trending
-        |^buy it again|another look|^complete (?:the|your) (?:look|set)|bought together
-        |^(?:similar|popular|sponsored|featured) (?:items|products)|^sponsored$|^inspired by
-        |^best ?sellers|^recently viewed|^more to (?:love|explore|consider)
-        |^(?:keep|continue) shopping|^(?:explore|discover) more
+        \b(?:you(?:'ll| may| might| will)(?: also)? (?:like|love|need|enjoy|be interested)
+        |also (?:bought|viewed|like)|bought together|recommend(?:ed|ations)\b|related (?:to|items)
+        |(?:picks?|picked|just|more|deals|selected|suggested) for you\b|another look)
+        |^(?:we recommend|top picks|trending|best ?sellers|buy it again|recently viewed|inspired by
+        |(?:similar|popular|sponsored|featured) (?:items|products)|sponsored$
+        |complete (?:the|your) (?:look|set)|more to (?:love|explore|consider)
+        |(?:keep|continue) shopping|(?:explore|discover) more)
     """,
     Section.REMAINING: rf"""
-        ^(?:the |your )?(?:other|remaining|unshipped|backordered|pending) (?:{ITEMS}|shipments?|packages?)
-        (?! will)|^(?:also in|(?:the )?rest of|still (?:in|on)) (?:your|this) order:?$
+        ^(?:the |your )?(?:other|remaining|unshipped|backordered|pending)
+        \ (?:{ITEMS}|shipments?|packages?)\b(?! will| may)
+        |^(?:also in|(?:the )?rest of|still (?:in|on)) (?:your|this) order:?$
         |^(?:{ITEMS} )?(?:(?:previously|already|not yet|yet to be) (?:shipped|delivered)
         |still (?:to come|to ship|processing|coming|being \w+|on (?:the|its|their) way)
-        |(?:shipping|arriving|coming) (?:later|soon)|in (?:other|another|separate) \w+)(?: {ITEMS})?\W?$
+        |(?:shipping|arriving|coming) (?:later|soon)|(?:not in this|in (?:other|another)) \w+)
+        (?: {ITEMS})?\W?$
         |^{ITEMS} (?:shipping|shipped|arriving) separately
     """,
     Section.CANCELED: rf"""
@@ -51,6 +53,8 @@ HEADINGS = {
     """,
 }
 HEADING_PATTERNS = {section: compile_pattern(heading) for section, heading in HEADINGS.items()}
+# Marks one item, whereas a heading applies to every item below it.
+CANCELED_STATUS = compile_pattern(r"(?:status: )?(?:cancell?ed|refunded|out of stock|unavailable)")
 
 
 def match_heading(text: str) -> Section | None:

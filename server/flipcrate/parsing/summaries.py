@@ -6,12 +6,11 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 from itertools import product
 
-from flipcrate.parsing.amounts import AMOUNT, read_amount
+from flipcrate.parsing.amounts import AMOUNT, ZERO, read_amount
 from flipcrate.parsing.summary_rows import Charge, Row, list_rows
 from flipcrate.parsing.text import compile_pattern
 from flipcrate.parsing.tokens import Token, TokenType
 
-ZERO = Decimal("0.00")
 # Tokens from one row's amount to the next row's label, as with "Payment method: PayPal" between.
 MAX_GAP = 4
 MAX_GAP_AFTER_SUBTOTAL = 7

@@ -2,11 +2,10 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from decimal import Decimal
 from enum import Enum, auto
 from itertools import groupby
 
-from flipcrate.parsing.amounts import Amount
+from flipcrate.parsing.amounts import FREE, ZERO, Amount
 from flipcrate.parsing.text import compile_pattern
 from flipcrate.parsing.tokens import Token, TokenType
 from flipcrate.parsing.wording import list_words
@@ -45,7 +44,7 @@ CHARGE_LABELS = {
     """,
     Charge.GRAND_TOTAL: r"""
         ^(?:(?:your|estimated|est|new|final) )?(?:(?:grand|order|purchase|invoice) total
-        |total (?:for (?:this )?)?order|order amount)(?: amount| is| inc\w* \w+)?$
+        |total (?:for (?:this )?)?(?:order|transaction)|order amount)(?: amount| is| inc\w* \w+)?$
     """,
     Charge.TOTAL: r"""
         ^(?:(?:your|estimated|est|new|final|shipment) )?total
@@ -53,7 +52,7 @@ CHARGE_LABELS = {
         |^gesamt(?:summe|betrag)?$
     """,
     Charge.PAYMENT: r"""
-        ^(?:(?:total|amount) )+(?:paid|charged?|billed|due|payment)\b|^you paid$
+        ^(?:(?:total|amount) )+(?:paid|charge[ds]?|billed|due|payment)\b|^you paid$
         |^payment (?:total|amount)$|^balance due$
     """,
     Charge.DISCOUNT: r"discount|saving|coupon|promo|voucher|reward|\bapplied\b",
@@ -63,7 +62,6 @@ CHARGE_LABELS = {
 }
 CHARGE_PATTERNS = {charge: compile_pattern(label) for charge, label in CHARGE_LABELS.items()}
 PARENTHESES = compile_pattern(r"\((?!exc)[^()]*\)")
-FREE = compile_pattern(r"free!?|included")
 
 
 @dataclass(frozen=True)
@@ -84,11 +82,13 @@ def classify_label(token: Token) -> Charge:
 
 
 def normalize_label(text: str) -> str:
-    return " ".join(list_words(PARENTHESES.sub("", text.replace("(s)", "s"))))
+    return " ".join(
+        list_words(PARENTHESES.sub("", text.replace("(s)", "s").replace("S&H", "shipping")))
+    )
 
 
 def get_amount(token: Token) -> Amount | None:
-    return Amount(Decimal("0.00")) if FREE.fullmatch(token.text) else token.amount
+    return Amount(ZERO) if FREE.fullmatch(token.text) else token.amount
 
 
 def list_rows(tokens: Sequence[Token]) -> Iterator[Row]:

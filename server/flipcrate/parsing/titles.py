@@ -2,24 +2,15 @@
 
 from collections.abc import Sequence
 
-from flipcrate.parsing.text import compile_pattern, make_comparison_key
+from flipcrate.parsing.text import compile_pattern
 from flipcrate.parsing.tokens import Token, TokenType
 from flipcrate.parsing.wording import MAX_TITLE_LENGTH, is_sentence, is_variant, list_words
 
 ORDER_WORDING = compile_pattern(r"\b(?:order|tracking|items|qty|quantity|description|total)\b")
 ELLIPSES = ("...", "…")
-MIN_IMAGE_MATCH_LENGTH = 8
 MAX_CANDIDATE_COUNT = 6
 # More words than this make a line no more likely to be the title.
 TYPICAL_TITLE_WORD_COUNT = 5
-
-
-def matches_image(token: Token) -> bool:
-    """Return whether the image before `token` has its text as alternative text."""
-    if not token.line.image_text:
-        return False
-    key = make_comparison_key(token.text)
-    return len(key) >= MIN_IMAGE_MATCH_LENGTH and key in make_comparison_key(token.line.image_text)
 
 
 def find_title_index(head: Sequence[Token], first_detail: Token) -> int:
@@ -38,7 +29,7 @@ def find_title_index(head: Sequence[Token], first_detail: Token) -> int:
     candidates = [
         index
         for index in indexes[-MAX_CANDIDATE_COUNT:]
-        if index >= start or matches_image(head[index])
+        if index >= start or head[index].line.matches_image
     ]
     scores = {index: score_title(head[index], index - 1 not in candidates) for index in candidates}
     return max(reversed(candidates), key=scores.__getitem__)
@@ -55,7 +46,7 @@ def score_title(token: Token, is_first: bool) -> float:
     word_count = min(len(token.text.split()), TYPICAL_TITLE_WORD_COUNT)
     is_single_word = len(list_words(token.text)) < 2
     emphasis = 2 * line.is_link + 1.5 * line.is_bold + 1.5 * is_first
-    return 10 * matches_image(token) + word_count + emphasis - 2 * is_single_word
+    return 10 * line.matches_image + word_count + emphasis - 2 * is_single_word
 
 
 def read_title(head: Sequence[Token], title_index: int) -> str:
@@ -66,7 +57,7 @@ def read_title(head: Sequence[Token], title_index: int) -> str:
     while end + 1 < len(head) and is_wrapped(head[end], head[end + 1]):
         end += 1
     token = head[title_index]
-    if token.text.endswith(ELLIPSES) and matches_image(token):
+    if token.text.endswith(ELLIPSES) and token.line.matches_image:
         return str(token.line.image_text)[:MAX_TITLE_LENGTH]
     return " ".join(each.text for each in head[start : end + 1])[:MAX_TITLE_LENGTH]
 
@@ -76,5 +67,5 @@ def is_wrapped(token: Token, next_token: Token) -> bool:
         next_token.line.is_continuation
         and token.type is next_token.type is TokenType.NAME
         and next_token.text not in token.text
-        and not is_variant(next_token.text)
+        and (token.text.count("(") > token.text.count(")") or not is_variant(next_token.text))
     )

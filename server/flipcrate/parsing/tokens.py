@@ -4,12 +4,13 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
+from itertools import islice
 
 from flipcrate.parsing.addresses import ADDRESS_LINE
 from flipcrate.parsing.amounts import AMOUNT, Amount, read_amount
 from flipcrate.parsing.layout import Line
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.wording import can_be_title, is_sentence
+from flipcrate.parsing.wording import can_be_title, is_sentence, is_template_text
 
 
 class TokenType(Enum):
@@ -38,11 +39,13 @@ class Token:
     amount: Amount | None = None
 
 
+MAX_TOKEN_COUNT = 3000
 QUANTITY_LABEL = r"(?:qty|quantit\w{1,3})\.?(?: (?:ordered|shipped|cancell?ed))?"
 FIELD_LABELS = {
-    TokenType.VARIANT: r"(?:(?:shoe|product|item) )?(?:size|colou?r|width|variant|variation|flavor)",
+    TokenType.VARIANT: r"(?:shoe |product |item )?(?:size|colou?r|width|variant|variation|flavor)",
     TokenType.SKU: r"""
-        (?:sku|upc|asin|isbn|dpci|style|model|(?:item|product|article|part)(?= ?(?:#|n[ou]|id|code)))
+        (?:sku|upc|asin|isbn|dpci|style|model
+        |(?:item|product|article|part)(?= ?(?:#|n[ou]|id|code)))
         (?: ?(?:\#|number|no\b\.?|id\b|code))?
     """,
     TokenType.PROPERTY: r"(?:brand|condition|platform|edition|format|material|gender|fit)",
@@ -66,6 +69,7 @@ QUANTITY = compile_pattern(rf"""
     |(?<![\w.,$£€])(\d{{1,3}}) ?(?=[x×@] ?\(?[$£€])
 """)
 LEADING_QUANTITY = compile_pattern(r"(\d{1,3})(?: ?[x×]| of:?) (?=[^\d$£€])")
+DIGIT = re.compile(r"\d")
 SMALL_NUMBER = re.compile(r"(\d{1,3})(?:\.0)?")
 # A title's own label, or the parentheses of an adjacent amount.
 TITLE_AFFIX = compile_pattern(r"^(?:(?:item|product)(?: name| title)?|description): |^\)|\($")
@@ -75,11 +79,12 @@ Piece = tuple[TokenType, str, Amount | None]
 
 
 def split_tokens(lines: Sequence[Line]) -> list[Token]:
-    return [
+    tokens = (
         Token(token_type, text, line, line_index, amount)
         for line_index, line in join_lone_labels(lines)
         for token_type, text, amount in split_line(line)
-    ]
+    )
+    return list(islice(tokens, MAX_TOKEN_COUNT))
 
 
 def join_lone_labels(lines: Sequence[Line]) -> Iterator[tuple[int, Line]]:
@@ -107,6 +112,10 @@ def split_line(line: Line) -> Iterator[Piece]:
     text = line.text
     if SMALL_NUMBER.fullmatch(text):
         yield TokenType.NUMBER, text, None
+    elif line.matches_image and not is_template_text(text):
+        yield TokenType.NAME, text, None
+    elif not DIGIT.search(text):
+        yield from [(TokenType.NOTE, text, None)] if is_sentence(text) else split_fields(text)
     elif match := QUANTITY.search(text) or (not line.is_link and LEADING_QUANTITY.match(text)):
         pieces = [*split_amounts(text[: match.start()]), *split_amounts(text[match.end() :])]
         # The title comes first and the quantity last, wherever the line prints them.

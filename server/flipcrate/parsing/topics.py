@@ -28,81 +28,93 @@ class Topic(Enum):
         self.is_pickup = is_pickup
 
 
-UNABLE = r"(?:unable to|not able to|n't able to|could ?n[o']t|can ?not|can't)"
+UNABLE = r"(?:unable to|not able to|\w+n't able to|could ?n[o']t|can ?not|can't)"
 PACKAGE = r"(?:package|parcel|shipment|delivery)"
 
 # The first topic that matches decides.
 TOPIC_PHRASES = {
-    Topic.UNRELATED: r"""
-        \byou(?:'ve| have)?(?: just)? (?:sold|made (?:a|the) sale)|\b(?:just|item|has) sold\b(?! out| by)
-        |\bsale confirmation|\byour (?:sale|buyer|payout|earnings|listing)\b|^sold\b(?:[,:!]| -)
-        |\b(?:have|received|got) a new order|\] ?:? ?new (?:customer )?order|\border \S+ placed by\b
-        |\breceived the following order from|\b(?:to|by) the buyer\b
-        |\b(?:unable to|could ?n[o']t|n't able to) (?:be )?cancel(?! or\b)|\b(?:not|n't) (?:been )?cancell?ed
-        |\bcancell?ation (?:request(?!.*(?:approved|confirmed|complete|success))|failed|unsuccessful)
-        |\breceived your (?:cancell?ation|request to cancel)
+    # The user is the seller, or a cancellation did not happen.
+    Topic.UNRELATED: rf"""
+        you(?:'ve| have)?(?: just)? (?:sold|made (?:a|the) sale)
+        |(?:just|item|has) sold\b(?! out| by)|^sold(?:[,:!]| -)|sale confirmation
+        |your (?:sale|buyer|payout|earnings|listing)\b|(?:to|by) the buyer\b
+        |(?:have|received|got) a new order|received the following order from
+        |(?:(?<=\] )|(?<=\]: ))new (?:customer )?order|order \S+ placed by\b
+        |{UNABLE} (?:be )?cancel(?:l?ed)?\b(?! or\b)|(?:not|\w+n't) (?:been )?cancell?ed
+        |cancell?ation (?:failed|unsuccessful|request(?!.*(?:approved|confirmed|complete|success)))
+        |received your (?:cancell?ation|request to cancel)
     """,
     Topic.CANCELED: rf"""
-        \bcancell?ed\b|\b(?:had|have|has|needed) to cancel|\border (?:\S*\d\S* (?:- )?)?cancell?ation\b(?! polic)
-        |^cancell?ation\b(?! polic)|\bcancell?ation (?:notice|notification|confirm|of\b|request)
+        cancell?ed\b|(?:had|have|has|needed) to cancel
+        |(?:^|order (?:\S*\d\S* (?:- )?)?)cancell?ation\b(?! polic)
+        |cancell?ation (?:notice|notification|confirm|of\b|request)
         |{UNABLE} (?:fulfill?|complete|process) (?:(?!payment)\w+ ){{0,3}}order
-        |\bremoved (?:\w+ ){{0,2}}from your order|\bstorniert|\bannulée|\bcancelado
-        |\b(?:items?|products?)\b.{{0,30}} (?:no longer available|out of stock)
+        |removed (?:\w+ ){{0,2}}from your order
+        |(?:items?|products?)\b.{{0,30}} (?:no longer available|out of stock)
+        |storniert|annulée|cancelado|annullato
     """,
     Topic.REFUNDED: r"""
-        \b(?:your|partial|issued a|processed a) refund\b|\brefunded\b
-        |\brefund (?:notification|notice|confirm|issued|processed|initiated|approved|complete|for|on
-        |of|from|has|is|was)
+        refunded\b|(?:your|partial|issued a|processed a) refund\b
+        |refund (?:notification|notice|confirm|issued|processed|initiated|approved|complete)
+        |refund (?:for|on|of|from|has|is|was)\b
     """,
     Topic.DELIVERY_PROBLEM: rf"""
-        \b{PACKAGE} (?:exception|attempt|failed)|\b(?:attempted|missed|failed) delivery|\bwe missed you
-        |(?:{UNABLE}|tried to|attempted to) (?:be )?deliver|\bundeliverable|\breturn\w* to sender
-        |\b{PACKAGE}\b.{{0,40}}\b(?:delay(?:ed)?|running late)\b|\b(?:not|n't) (?:been )?delivered
+        {PACKAGE} (?:exception|attempt|failed)|(?:attempted|missed|failed) delivery|we missed you
+        |(?:{UNABLE}|tried to|attempted to) (?:be )?deliver|(?:not|\w+n't) (?:been )?delivered
+        |undeliverable|return\w* to sender|{PACKAGE}\b.{{0,40}}\b(?:delay(?:ed)?|running late)\b
     """,
     Topic.READY_FOR_PICKUP: r"""
-        \b(?:ready|available) (?:for|to) (?:\S+ )?(?:pick(?:ed)?[ -]?up|collect(?:ion)?)\b
+        (?:ready|available) (?:for|to) (?:\S+ )?(?:pick(?:ed)?[ -]?up|collect(?:ion)?)\b
     """,
     Topic.PICKED_UP: r"""
-        \b(?:been|was|were|you|you've|order) (?:picked up|collected)\b(?! by)|^picked up\b(?! by)
-        |\bfor (?:picking up|collecting)\b|\bpick[ -]?up (?:is )?complete
+        (?:^|(?:been|was|were|you|you've|order) )(?:picked up|collected)\b(?! by)
+        |for (?:picking up|collecting)\b|pick[ -]?up (?:is )?complete
     """,
     Topic.DELIVERED: rf"""
-        (?<!being )(?<!get it )(?<!\bbe )\bdelivered\b|(?<!^just )\barrived\b(?! (?:at|in) (?!your))
-        |\b(?:it's|(?:order|{PACKAGE}) is|items are) here\b|(?<!the )(?<!\ba )\bdelivery (?:confirmation|complete)
-        |\bwas left (?:at|in|on|near|with)\b|\bwurde zugestellt|\ba été livré|\b(?:sido|fue) entregado
+        (?<!being )(?<!get it )(?<!\bbe )delivered\b|(?<!^just )arrived\b(?! (?:at|in) (?!your))
+        |(?:it's|(?:order|{PACKAGE}) is|items are) here\b|was left (?:at|in|on|near|with)\b
+        |(?<!the )(?<!\ba )delivery (?:confirmation|complete)
+        |(?:^|wurde )zugestellt|^geliefert|(?:^|a été )livré|(?:^|sido )entregado
+        |(?:^|stato )consegnato
     """,
     Topic.OUT_FOR_DELIVERY: r"""
-        \bout for delivery|\b(?:arriv(?:es?|ing)|coming|due|deliver(?:y|ed|ing)(?: is)?) today\b
-        |\bkommt heute
+        out for delivery|(?:arriv(?:es?|ing)|coming|due|deliver(?:y|ed|ing)(?: is)?) today\b
+        |kommt heute|in zustellung
     """,
-    Topic.LABEL_CREATED: r"""
-        \blabel (?:has been |was )?created|\babout to ship|\bgetting ready to ship
-    """,
+    Topic.LABEL_CREATED: r"label (?:has been |was )?created|about to ship|getting ready to ship",
     Topic.SHIPPED: rf"""
-        \b(?:shipped|d[ie]spatched|fulfilled)\b(?! (?:by|to:?$|from|separately))|\bin transit
-        |\bon (?:its|it's|the|their) way(?! to (?:us|our)\b)|\bfinished processing your order
-        |\b(?:headed|heading|coming) your way|\bon the move|\ben route
-        |\b(?:ship|shipping|shipment|dispatch|fulfillment) (?:confirmation|notification|notice)
-        |\b(?:order|{PACKAGE})\b.{{0,30}} (?:has been|was) sent\b
-        |\bversandt|\bversendet|\bunterwegs|\bexpédiée?|\ben camino
+        (?:shipped|d[ie]spatched|fulfilled)\b(?! (?:by|to:?$|from|separately))
+        |on (?:its|it's|the|their) way(?! to (?:us|our)\b)|(?:headed|heading|coming) your way
+        |in transit|on the move|en route|finished processing your order
+        |(?:ship|shipping|shipment|dispatch|fulfillment) (?:confirmation|notification|notice)
+        |(?:order|{PACKAGE})\b.{{0,30}} (?:has been|was) (?:sent|shipped|dispatched)\b
+        |versandt|versendet|unterwegs|expédiée?|enviado|en camino|spedito
     """,
     Topic.ORDERED: r"""
-        (?:order|purchase)(?:'s)?\b.{0,40}\b(?:confirmed|received|placed|being processed)\b
-        |(?:order|purchase) (?:confirmation|acknowledge?ment|receipt)|^ordered:
-        |\b(?:received|got|confirming|confirmation of|processing|working on|preparing) your\b.{0,30}order
-        |\bbestellbestätigung|\bconfirmation de (?:votre )?commande|\bconfirmación de(?:l| tu)? pedido
+        (?:(?:pre)?order|purchase)\b.{0,40}\b(?:confirmed|received|placed|being processed)\b
+        |(?:(?:pre)?order|purchase) (?:confirmation|acknowledge?ment|receipt)|^ordered(?::|$)
+        |(?:received|got|confirming|confirmation of|processing|working on|preparing)
+        \ your\b.{0,30}order
+        |bestellbestätigung|confirmation de (?:votre )?commande|confirmación de(?:l| tu)? pedido
     """,
 }
-TOPIC_PATTERNS = {topic: compile_pattern(phrases) for topic, phrases in TOPIC_PHRASES.items()}
+TOPIC_PATTERNS = {
+    topic: compile_pattern(rf"\b(?:{phrases})") for topic, phrases in TOPIC_PHRASES.items()
+}
 
-# A question, a condition or a promise announces nothing: "We'll write when it has shipped."
-HYPOTHETICAL_CLAUSE = compile_pattern(r"""
-    ^.*\?$|\b(?:if|once|when|until|unless|as soon as|in case|after (?:it|your|the|an))\b.*
-    |(?:\bwill|'ll) (?!(?:arrive|be delivered) today).*
-    |\b(?:may|might|can(?:not|'t)?|could(?! not)|should|would|(?<!able )to|must)(?: \w+){0,2}? (?:be|get|receive)\b
-    (?! delivered today).*
-    |\b(?:orders|packages) (?:\w+ ){0,4}are\b.*|(?:\bnot|n't)(?: yet| been)* (?:shipped|dispatched)\b
-""")
+# These announce nothing, as in "We'll write when your order has shipped."
+QUESTION = r"^.*\?$"
+CONDITION = r"\b(?:if|once|when|until|unless|as soon as|in case|after (?:it|your|the|an))\b.*"
+PROMISE = r"(?:\bwill|'ll) (?!(?:arrive|be delivered) today).*"
+POSSIBILITY = r"""
+    \b(?:may|might|can(?:not|'t)?|could(?! not)|should|would|(?<!able )(?<!ready )to|must)
+    (?: \w+){0,2}? (?:be|get|receive)\b(?! delivered today).*
+"""
+POLICY = r"\b(?<!your )(?:orders|packages) (?:\w+ ){0,4}are\b.*"
+NOT_YET = r"(?:\bnot|n't)(?: yet| been){0,2} (?:shipped|dispatched)\b"
+HYPOTHETICAL_CLAUSE = compile_pattern(
+    "|".join((QUESTION, CONDITION, PROMISE, POSSIBILITY, POLICY, NOT_YET))
+)
 
 
 def match_topic(sentence: str) -> Topic | None:

@@ -6,6 +6,8 @@ from flipcrate.parsing.text import compile_pattern, split_word_list
 
 MAX_TITLE_LENGTH = 300
 WORD = re.compile(r"[^\W\d_]{2,}")
+# A title without any word, such as "990v6" or "2002R".
+MODEL_NAME = re.compile(r"\d{3,4}[A-Za-z]\d?")
 
 # A line made only of these words names no product.
 TEMPLATE_WORDS = split_word_list("""
@@ -32,16 +34,26 @@ TEMPLATE_WORDS = split_word_list("""
     jan january feb february mar march apr april may jun june jul july aug august sep sept
     september oct october nov november dec december st nd rd th
 """)
-TEMPLATE_PHRASE = compile_pattern(r"""
-    ^(?:(?:hi|hey|hello|dear)\b.{0,30}[,!]$|thank(?:s| you)(?:$|[,!.]| again| for (?:your|\w+ing (?:with|at|from|us)))
-    |(?:sold|shipped|fulfilled|ships|dispatched)(?: and \w+| & \w+)? (?:by|from|to|via|with)\b
+GREETING = r"""
+    (?:hi|hey|hello|dear)\b.{0,30}[,!]$
+    |thank(?:s| you)(?:$|[,!.]| again| for (?:your|\w+ing (?:with|at|from|us)))
+"""
+FULFILLMENT_NOTE = r"""
+    (?:sold|shipped|fulfilled|ships|dispatched)(?: and \w+| & \w+)? (?:by|from|to|via|with)\b
     |(?:ship|shipping|delivering|delivers) to\b|get it (?:by|between)\b|final sale\b
-    |(?:order|tracking|invoice|receipt|transaction|confirmation) ?(?:#|number|no\b|id\b|\S*\d)
+"""
+ORDER_FIELD = r"""
+    (?:order|tracking|invoice|receipt|transaction|confirmation) ?(?:#|number|no\b|id\b|\S*\d)
     |(?:seller|shop|store|status|reason|note|carrier|payment(?: method)?) ?:
-    |(?:visa|master ?card|amex|american express|discover|paypal|klarna|afterpay|affirm
-    |(?:apple|google|shop) pay)\b(?:$|\W+(?:x|\d|ending|card|credit|debit)))
-    |\bending (?:in|with)\b|[*•]\ ?\d{4}\b|x{4}|\d ?% off\b|\b(?:business|working) days\b
-    |money back guarantee|\btracking (?:#|number)|\S@\S|©
+"""
+PAYMENT_METHOD = r"""
+    (?:visa|master ?card|amex|american express|discover|paypal|klarna|afterpay|affirm
+    |(?:apple|google|shop) pay)\b(?:$|\W+(?:x|\d|ending|card|credit|debit))
+"""
+TEMPLATE_START = compile_pattern(f"{GREETING}|{FULFILLMENT_NOTE}|{ORDER_FIELD}|{PAYMENT_METHOD}")
+TEMPLATE_PHRASE = compile_pattern(r"""
+    \b(?:ending (?:in|with)|(?:business|working) days|money back guarantee|tracking (?:#|number))
+    |[*•] ?\d{4}\b|x{4}|% off\b|@\w+\.\w|©
 """)
 PERSONAL_WORD = re.compile(
     r"\b(?:(?<!for )you|your(?! own)|we|our|please)\b(?!-)"
@@ -61,18 +73,23 @@ def list_words(text: str) -> list[str]:
 
 
 def is_sentence(text: str) -> bool:
+    if not SENTENCE_END.search(text[-3:]) and not PERSONAL_WORD.search(text):
+        return False
     words = WORD.findall(text)
-    is_mostly_lowercase = 2 * sum(word.islower() for word in words) >= len(words) > 2
-    return is_mostly_lowercase and bool(PERSONAL_WORD.search(text) or SENTENCE_END.search(text))
+    lowercase_count = sum(map(str.islower, words))
+    return len(words) > 2 and 2 * lowercase_count >= len(words)
 
 
 def can_be_title(text: str) -> bool:
-    return not (
-        len(text) > MAX_TITLE_LENGTH
-        or text.endswith((":", "?"))
-        or TEMPLATE_WORDS.issuperset(list_words(text))
+    return len(text) <= MAX_TITLE_LENGTH and not is_template_text(text) and not is_sentence(text)
+
+
+def is_template_text(text: str) -> bool:
+    return bool(
+        text.endswith((":", "?"))
+        or (TEMPLATE_WORDS.issuperset(list_words(text)) and not MODEL_NAME.fullmatch(text))
+        or TEMPLATE_START.match(text)
         or TEMPLATE_PHRASE.search(text)
-        or is_sentence(text)
     )
 
 
