@@ -1,5 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 import { createApiClient } from "./Api/client";
+import { createDatabaseFiles } from "./Database/databaseFiles";
 import { useCapabilitiesStore } from "./stores/capabilitiesStore";
 import { persistStore } from "./stores/persistStore";
 import { usePreferencesStore } from "./stores/preferencesStore";
@@ -36,6 +37,7 @@ async function createRuntime(adapters) {
             httpAdapter: network.httpAdapter,
             getSession: useSessionStore.getState,
         }),
+        databaseFiles: createDatabaseFiles(adapters),
         // react-query would otherwise pause SQLite queries while the phone is offline.
         queryClient: new QueryClient({
             defaultOptions: {

@@ -8,7 +8,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Creates the axios client, which rejects with ApiError.
- * `getSession` returns { tokens, teamId, setTokens }; a refused refresh calls setTokens(null).
+ * `getSession` returns the session store's state; a refused refresh calls its setTokens(null).
  */
 export function createApiClient({ apiUrl, httpAdapter, getSession }) {
     const client = axios.create({
@@ -28,6 +28,9 @@ export function createApiClient({ apiUrl, httpAdapter, getSession }) {
         } catch (error) {
             if (error.status !== 401) {
                 throw error;
+            }
+            if (error.code === "account_deleted") {
+                getSession().endSession();
             }
         }
         // The user may have signed out during the request.

@@ -32,6 +32,14 @@ export function createDatabaseFiles({ openConnection, preferenceStorage }) {
         return database;
     }
 
+    /** Returns the database of each membership that has been opened on this phone. */
+    async function listDatabases() {
+        return Object.keys(await readRoles()).map(membershipId => ({
+            membershipId,
+            database: getDatabase(membershipId),
+        }));
+    }
+
     /** Deletes the files of memberships that ended, or that were demoted to packer. */
     async function deleteRevokedDatabases(memberships) {
         for (const [membershipId, storedRole] of Object.entries(
@@ -49,5 +57,5 @@ export function createDatabaseFiles({ openConnection, preferenceStorage }) {
         }
     }
 
-    return { openDatabase, deleteRevokedDatabases };
+    return { openDatabase, listDatabases, deleteRevokedDatabases };
 }

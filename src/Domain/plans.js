@@ -30,11 +30,14 @@ export function isUpgrade(currentPlan, plan) {
     return PAID_PLANS.indexOf(plan) > PAID_PLANS.indexOf(currentPlan);
 }
 
-/** Returns the smallest plan with a higher `limitName` than `plan`, or undefined. */
-export function findLargerPlan(plan, limitName) {
-    return PAID_PLANS.find(
-        candidate => PLANS[candidate][limitName] > PLANS[plan][limitName],
-    );
+/** Returns the next larger plan, or `plan` if it is the largest. */
+export function getNextPlan(plan) {
+    return PAID_PLANS.find(candidate => isUpgrade(plan, candidate)) ?? plan;
+}
+
+/** Returns the smallest paid plan with at least `seatCount` seats, or undefined. */
+export function findPlanWithSeats(seatCount) {
+    return PAID_PLANS.find(plan => PLANS[plan].seatCount >= seatCount);
 }
 
 export function findProduct(products, plan, period) {

@@ -1,4 +1,9 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import LaunchScreen from "../Screens/system/LaunchScreen";
+import InvitationPrompt from "../Screens/team/InvitationPrompt";
+import NoSeatScreen from "../Screens/team/NoSeatScreen";
+import NoTeamScreen from "../Screens/team/NoTeamScreen";
+import { useMembershipNotices } from "../Screens/team/useMembershipNotices";
 import { selectMembership, useSessionStore } from "../stores/sessionStore";
 import { useSyncStore } from "../stores/syncStore";
 import { selectReplicaKey } from "../Sync/replica";
@@ -16,6 +21,7 @@ const RootNavigator = () => {
     const replica = useSyncStore(state => state.replica);
     const replicaError = useSyncStore(state => state.replicaError);
     useAccountRefresh();
+    useMembershipNotices();
 
     if (replicaError) {
         throw replicaError;
@@ -27,13 +33,25 @@ const RootNavigator = () => {
             </NavigationRoot>
         );
     }
+    if (!membership) {
+        return (
+            <BottomSheetModalProvider>
+                <NoTeamScreen user={user} />
+            </BottomSheetModalProvider>
+        );
+    }
     if (replica?.key !== replicaKey) {
         return <LaunchScreen />;
     }
     return (
         <TeamProvider user={user} membership={membership} replica={replica}>
             <NavigationRoot>
-                <TeamNavigator />
+                {membership.isOverSeatLimit ? (
+                    <NoSeatScreen />
+                ) : (
+                    <TeamNavigator />
+                )}
+                <InvitationPrompt />
             </NavigationRoot>
         </TeamProvider>
     );

@@ -5,6 +5,7 @@ import { placeRoutes } from "../Screens/places/routes";
 import { planRoutes } from "../Screens/plan/routes";
 import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
 import { settingsRoutes } from "../Screens/settings/routes";
+import { teamRoutes } from "../Screens/team/routes";
 import { dashboardRoutes } from "../Screens/dashboard/routes";
 
 // A route is { name, component, roles?, MenuBadge? }. `roles` defaults to owners and helpers;
@@ -17,6 +18,7 @@ const routes = [
     ...planRoutes,
     ...rejectedEditRoutes,
     ...settingsRoutes,
+    ...teamRoutes,
 ];
 
 export function listRoutes(role) {

@@ -1,6 +1,5 @@
 // The replica is the active membership's database and sync engine.
 import { createTaskQueue } from "../Database/createDatabase";
-import { createDatabaseFiles } from "../Database/databaseFiles";
 import { LOCAL_QUERY_KEY } from "../Database/hooks";
 import { selectMembership, useSessionStore } from "../stores/sessionStore";
 import { INITIAL_SYNC_STATUS, useSyncStore } from "../stores/syncStore";
@@ -14,13 +13,12 @@ export function selectReplicaKey(session) {
 
 /** Keeps the sync store's `replica` matched to the session. Returns an unsubscribe function. */
 export async function followSession(services) {
-    const { apiClient, queryClient } = services;
-    const databaseFiles = createDatabaseFiles(services);
+    const { apiClient, databaseFiles, queryClient } = services;
     const enqueueTask = createTaskQueue();
 
     async function openReplica(key, membership) {
         const teamId = membership.team.id;
-        const { removeMembership, updateMembership } =
+        const { markOverSeatLimit, removeMembership, updateMembership } =
             useSessionStore.getState();
         const listener = {
             onMembership: updateMembership,
@@ -29,6 +27,8 @@ export async function followSession(services) {
                 useSyncStore.setState(status);
                 if (status.error?.code === "not_a_member") {
                     removeMembership(teamId);
+                } else if (status.error?.code === "seat_limit") {
+                    markOverSeatLimit(teamId);
                 }
             },
         };

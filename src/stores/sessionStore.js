@@ -5,10 +5,15 @@ const SIGNED_OUT = {
     tokens: null,
     teamId: null,
     isOnboarding: false,
+    postponedInvitationIds: [],
 };
 
 export function selectMembership({ user, teamId }) {
     return user?.memberships.find(({ team }) => team.id === teamId) ?? null;
+}
+
+export function findOwnedTeam(user) {
+    return user.memberships.find(({ role }) => role === "owner")?.team;
 }
 
 /** Keeps `teamId` if `user` is still on that team; otherwise chooses their first team. */
@@ -62,7 +67,22 @@ export const useSessionStore = create((set, get) => ({
         updateUser({ ...user, memberships });
     },
 
-    switchTeam: teamId => set({ teamId, isOnboarding: false }),
+    /** Lasts until the server sends the membership again. */
+    markOverSeatLimit(teamId) {
+        const { user, updateMembership } = get();
+        const membership = selectMembership({ user, teamId });
+        if (membership) {
+            updateMembership({ ...membership, isOverSeatLimit: true });
+        }
+    },
+
+    switchTeam: (teamId, { isOnboarding = false } = {}) =>
+        set({ teamId, isOnboarding }),
+
+    postponeInvitations: () =>
+        set({
+            postponedInvitationIds: get().user.invitations.map(({ id }) => id),
+        }),
 
     finishOnboarding: () => set({ isOnboarding: false }),
 }));

@@ -45,7 +45,9 @@ def start_session(*, email: str, time_zone: str) -> Session:
 def rotate_tokens(*, refresh_token: str) -> Tokens:
     try:
         rotated = validate_input(TokenRefreshSerializer, {"refresh": refresh_token})
-    except (TokenError, User.DoesNotExist) as error:
+    except User.DoesNotExist as error:
+        raise AuthenticationFailed("This account was deleted.", "account_deleted") from error
+    except TokenError as error:
         raise AuthenticationFailed("Your session has ended. Sign in again.") from error
     return Tokens(access_token=rotated["access"], refresh_token=rotated["refresh"])
 

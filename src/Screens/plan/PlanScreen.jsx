@@ -15,9 +15,9 @@ import TextButton from "../../Components/TextButton";
 import { useRole, useTeam } from "../../Config/team";
 import { spacing } from "../../Config/tokens";
 import {
-    findLargerPlan,
     findProduct,
     getCurrentPlan,
+    getNextPlan,
     getYearlySavingsPercent,
     isUpgrade,
     PAID_PLANS,
@@ -84,7 +84,7 @@ const PlanScreen = ({ route: { params = {} } }) => {
     const isMasked = useIsMasked();
     const currentPlan = getCurrentPlan(team);
     const [selectedPlan, setSelectedPlan] = useState(
-        params.plan ?? findLargerPlan(currentPlan, "inboxCount") ?? currentPlan,
+        params.plan ?? getNextPlan(currentPlan),
     );
     const [period, setPeriod] = useState(team.planPeriod);
     const downgradeSheet = useSheet();

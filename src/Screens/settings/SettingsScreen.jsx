@@ -4,7 +4,9 @@ import ScreenLayout from "../../Components/layout/ScreenLayout";
 import { useSyncSummary } from "../../Components/layout/SyncBanner";
 import LegalLinks from "../../Components/LegalLinks";
 import UserSummary from "../../Components/UserSummary";
+import AccountSection from "./AccountSection";
 import PhoneSection from "./PhoneSection";
+import TeamSection from "./TeamSection";
 
 const SettingsScreen = () => {
     const syncSummary = useSyncSummary();
@@ -12,6 +14,8 @@ const SettingsScreen = () => {
         <ScreenLayout isTopLevel title="Settings" header={<UserSummary />}>
             <ScreenBody>
                 <PhoneSection />
+                <TeamSection />
+                <AccountSection />
                 <AppText variant="caption" color="textSecondary" align="center">
                     {syncSummary}
                 </AppText>

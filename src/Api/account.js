@@ -1,0 +1,31 @@
+/** @import { User } from "./schema" */
+import { endpoints } from "./endpoints";
+import { fetchCurrentUser } from "./session";
+
+/** @returns {Promise<User>} */
+export async function renameUser(apiClient, { displayName }) {
+    return (await apiClient.patch(endpoints.currentUser, { displayName })).data;
+}
+
+export async function deleteAccount(apiClient) {
+    await apiClient.delete(endpoints.currentUser);
+}
+
+/** @returns {Promise<User>} */
+export async function createOwnTeam(apiClient, { timeZone }) {
+    return (await apiClient.post(endpoints.ownTeam, { timeZone })).data;
+}
+
+/** @returns {Promise<User>} */
+export async function acceptInvitation(apiClient, id) {
+    return (await apiClient.post(endpoints.invitationAcceptance(id))).data;
+}
+
+/**
+ * Leaves a team, or declines its invitation.
+ * @returns {Promise<User>}
+ */
+export async function endMembership(apiClient, id) {
+    await apiClient.delete(endpoints.membership(id));
+    return fetchCurrentUser(apiClient);
+}

@@ -1,0 +1,42 @@
+import zones from "@vvo/tzdb/raw-time-zones.json";
+import { joinDetails } from "./text";
+
+// A zone's `group` holds its aliases, and the country's other zones that keep the same time.
+const zonesByName = new Map(
+    zones
+        .flatMap(zone => zone.group.map(name => [name, zone]))
+        .concat(zones.map(zone => [zone.name, zone])),
+);
+
+/** "America/New_York" → "New York" */
+export function formatTimeZone(name) {
+    return name.split("/").pop().replace(/_/g, " ");
+}
+
+function buildOption(name) {
+    const zone = zonesByName.get(name);
+    return {
+        id: name,
+        title: formatTimeZone(name),
+        subtitle: joinDetails(zone?.alternativeName, zone?.countryName),
+        keywords:
+            zone &&
+            [
+                ...zone.mainCities,
+                ...zone.group.map(formatTimeZone),
+                zone.abbreviation,
+            ].join(" "),
+    };
+}
+
+/** Returns `preferredNames`, then the other zones of their countries, then all the rest. */
+export function listTimeZoneOptions(preferredNames) {
+    const countryCodes = preferredNames.map(
+        name => zonesByName.get(name)?.countryCode,
+    );
+    const domesticZones = zones.filter(zone =>
+        countryCodes.includes(zone.countryCode),
+    );
+    const names = [...domesticZones, ...zones].map(zone => zone.name);
+    return [...new Set([...preferredNames, ...names])].map(buildOption);
+}
