@@ -53,7 +53,7 @@ function buildSearchConditions(searchText) {
     // FTS5 intersects the words of one MATCH much faster than SQLite intersects subqueries.
     const words = terms.filter(isIndexedWord);
     return [
-        words.length > 0 && buildTextCondition(words),
+        words.length > 0 && buildMatchCondition(words),
         ...terms.filter(term => !isIndexedWord(term)).map(buildTermCondition),
     ];
 }

@@ -1,5 +1,7 @@
 import {
+    addDays,
     addMonths,
+    getInstant,
     getLocalDay,
     getMonth,
     getMonthRange,
@@ -38,6 +40,35 @@ async function selectSummaries(
 /** Returns one page of order summaries, newest first. */
 export function listOrders(database, filter, lastRow) {
     return selectSummaries(database, buildOrderCondition(filter, lastRow));
+}
+
+/** listOrders, with each order's `day` and that day's `dayOrderCount` under the same filter. */
+export async function listOrdersByDay(database, { filter, timeZone, lastRow }) {
+    const orders = await listOrders(database, filter, lastRow);
+    const days = orders.map(order => getLocalDay(order.orderedAt, timeZone));
+    const countsByDay = new Map();
+    days.forEach(day => countsByDay.set(day, (countsByDay.get(day) ?? 0) + 1));
+
+    // Only the first and the last day of a page can have orders on other pages.
+    if (lastRow) {
+        countsByDay.set(lastRow.day, lastRow.dayOrderCount);
+    }
+    const lastDay = days[PAGE_SIZE - 1];
+    if (lastDay) {
+        const range = {
+            start: getInstant(lastDay, "00:00", timeZone),
+            end: getInstant(addDays(lastDay, 1), "00:00", timeZone),
+        };
+        countsByDay.set(
+            lastDay,
+            await countOrders(database, { ...filter, range }),
+        );
+    }
+    return orders.map((order, index) => ({
+        ...order,
+        day: days[index],
+        dayOrderCount: countsByDay.get(days[index]),
+    }));
 }
 
 export function listOrderSummaries(database, orderIds) {

@@ -7,16 +7,27 @@ import { sourceEmailsTable } from "./tables/orders";
 // In the order that Review lists them. An email's kind is its `reviewReason`.
 const ENTRY_KINDS = ["held", "refund", "order", "not_understood"];
 
+/** Each email has the `currency` and the `lots` of its orders. */
 async function listEmailsToReview(database, reviewReason, lastRow) {
     const rows = await database.execute(
-        `SELECT * FROM sourceEmails
+        `SELECT *, (SELECT currency FROM orders WHERE id = orderIds ->> 0) AS currency
+        FROM sourceEmails
         WHERE needsReview AND reviewReason = ? ${lastRow ? "AND (receivedAt, id) < (?, ?)" : ""}
         ORDER BY receivedAt DESC, id DESC LIMIT ${PAGE_SIZE}`,
         lastRow
             ? [reviewReason, lastRow.receivedAt, lastRow.id]
             : [reviewReason],
     );
-    return rows.map(row => decodeRow(sourceEmailsTable, row));
+    const emails = rows.map(row => decodeRow(sourceEmailsTable, row));
+    const lots = await database.execute(
+        `SELECT lots.*, orderId FROM orderItems JOIN lots ON orderItemId = orderItems.id
+        WHERE orderId IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(emails.flatMap(email => email.orderIds))],
+    );
+    return emails.map(email => ({
+        ...email,
+        lots: lots.filter(lot => email.orderIds.includes(lot.orderId)),
+    }));
 }
 
 /** Returns one page of the order summaries and emails to review, each with its `kind`. */

@@ -1,4 +1,6 @@
-/** Updates what is derived from the orders that the transaction has changed. */
+import { refreshDrops } from "./refreshDrops";
+
+/** Updates the search documents and the drops of the orders that the transaction has changed. */
 export async function refreshStaleOrders(transaction) {
     await transaction.execute(
         `UPDATE orders SET searchDocument = concat_ws(' ', searchText, (
@@ -6,5 +8,6 @@ export async function refreshStaleOrders(transaction) {
         ))
         WHERE id IN staleOrders`,
     );
+    await refreshDrops(transaction);
     await transaction.execute("DELETE FROM staleOrders");
 }

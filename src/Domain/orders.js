@@ -1,4 +1,4 @@
-import { abbreviateIdentifier } from "./text";
+import { abbreviateIdentifier, formatCount } from "./text";
 
 export const ORDER_STATUSES = {
     confirmed: { label: "Confirmed", tone: "pending" },
@@ -20,7 +20,7 @@ export function getProgressStatus({ shippedAt, deliveredAt }) {
     return shippedAt ? "shipped" : "confirmed";
 }
 
-export function countUnits(items) {
+function countUnits(items) {
     return items.reduce((sum, item) => sum + item.quantity, 0);
 }
 
@@ -40,11 +40,29 @@ export function calculateTotal({ items, tax, shipping, discount }) {
         : subtotal + (tax ?? 0) + (shipping ?? 0) - (discount ?? 0);
 }
 
-/** Returns the canceled units of `items`, as items with that quantity. */
-export function listCanceledLines(items) {
-    return items
-        .filter(item => item.canceledQuantity > 0)
+/** Returns the breakdown of the total as { label, cents, isTotal? }. Unknown cents are null. */
+export function listCostLines(order) {
+    const { items, tax, shipping, discount, giftCard } = order;
+    const canceledItems = items
+        .filter(
+            item => item.canceledQuantity > 0 && order.status !== "canceled",
+        )
         .map(item => ({ ...item, quantity: item.canceledQuantity }));
+    return [
+        items.length > 0 && {
+            label: formatCount(countUnits(items), "item"),
+            cents: calculateSubtotal(items),
+        },
+        discount > 0 && { label: "Discount", cents: -discount },
+        tax !== null && { label: "Tax", cents: tax },
+        shipping > 0 && { label: "Shipping", cents: shipping },
+        { label: "Total", cents: order.total, isTotal: true },
+        canceledItems.length > 0 && {
+            label: `Includes ${formatCount(countUnits(canceledItems), "canceled item")}`,
+            cents: calculateSubtotal(canceledItems),
+        },
+        giftCard > 0 && { label: "Paid by gift card", cents: giftCard },
+    ].filter(Boolean);
 }
 
 /**

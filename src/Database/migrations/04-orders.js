@@ -1,5 +1,4 @@
-const markOrderStale = orderId =>
-    `INSERT INTO staleOrders VALUES (${orderId}) ON CONFLICT DO NOTHING;`;
+import { buildRefreshTriggers } from "./triggers";
 
 const REMOVE_DOCUMENT = `INSERT INTO orderSearch (orderSearch, rowid, searchDocument)
     SELECT 'delete', old.rowNumber, old.searchDocument WHERE old.searchDocument IS NOT NULL;`;
@@ -60,26 +59,25 @@ export default [
         quantity INTEGER,
         canceledQuantity INTEGER,
         unitPrice INTEGER,
-        productKey TEXT,
+        titleKey TEXT,
         searchText TEXT
     )`,
     "CREATE INDEX orderItemsByOrder ON orderItems (orderId, lineIndex)",
+    "CREATE INDEX orderItemsByTitle ON orderItems (titleKey)",
     "CREATE INDEX orderItemsByPrice ON orderItems (unitPrice, orderId)",
 
     // The orders that the open transaction has changed. refreshStaleOrders empties it.
     "CREATE TABLE staleOrders (id TEXT PRIMARY KEY) WITHOUT ROWID",
-    `CREATE TRIGGER orderInserted AFTER INSERT ON orders
-        BEGIN ${markOrderStale("new.id")} END`,
-    `CREATE TRIGGER orderUpdated AFTER UPDATE ON orders
-        BEGIN ${markOrderStale("new.id")} END`,
-    `CREATE TRIGGER orderDeleted AFTER DELETE ON orders
-        BEGIN ${markOrderStale("old.id")} END`,
-    `CREATE TRIGGER orderItemInserted AFTER INSERT ON orderItems
-        BEGIN ${markOrderStale("new.orderId")} END`,
-    `CREATE TRIGGER orderItemUpdated AFTER UPDATE ON orderItems
-        BEGIN ${markOrderStale("new.orderId")} END`,
-    `CREATE TRIGGER orderItemDeleted AFTER DELETE ON orderItems
-        BEGIN ${markOrderStale("old.orderId")} END`,
+    ...Object.entries({ orders: "id", orderItems: "orderId" }).flatMap(
+        ([source, orderIdColumn]) =>
+            buildRefreshTriggers({
+                source,
+                target: "staleOrders",
+                buildStatements: row => [
+                    `INSERT INTO staleOrders VALUES (${row}.${orderIdColumn}) ON CONFLICT DO NOTHING`,
+                ],
+            }),
+    ),
 
     `CREATE VIRTUAL TABLE orderSearch USING fts5 (
         searchDocument,

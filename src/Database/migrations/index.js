@@ -6,6 +6,7 @@ import createPackages from "./05-packages";
 import createInventory from "./06-inventory";
 import createSales from "./07-sales";
 import createMembers from "./10-members";
+import createDrops from "./12-drops";
 
 // Each migration is a list of SQL statements. Append new ones; never change a released one.
 export const migrations = [
@@ -17,4 +18,5 @@ export const migrations = [
     createInventory,
     createSales,
     createMembers,
+    createDrops,
 ];

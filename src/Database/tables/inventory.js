@@ -4,6 +4,7 @@ import {
     resolveMerges,
 } from "../../Domain/products";
 import { amount, scalar } from "../columnTypes";
+import { refreshStaleOrders } from "../staleOrders";
 
 export function deriveBarcodeKey({ barcode }) {
     return barcode ? getBarcodeKey(barcode) : null;
@@ -24,6 +25,7 @@ async function updateProductAliases(transaction) {
         `INSERT INTO productAliases ${aliasRows} WHERE true ON CONFLICT DO NOTHING`,
         [aliases],
     );
+    await refreshStaleOrders(transaction);
 }
 
 export const inventoryItemsTable = {

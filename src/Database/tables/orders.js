@@ -1,4 +1,5 @@
 import { buildSearchText, getComparisonKey } from "../../Domain/orderSearch";
+import { getTitleKey } from "../../Domain/products";
 import { amount, boolean, json, scalar } from "../columnTypes";
 import { refreshStaleOrders } from "../staleOrders";
 
@@ -61,6 +62,7 @@ export const orderItemsTable = {
         unitPrice: amount,
     },
     derivedColumns: {
+        titleKey: getTitleKey,
         searchText: item => buildSearchText(item.title, item.variant, item.sku),
     },
     beforeCommit: refreshStaleOrders,
