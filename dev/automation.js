@@ -9,6 +9,7 @@ import { useSyncStore } from "../src/stores/syncStore";
 import { selectReplicaKey } from "../src/Sync/replica";
 import { useControls } from "./controls";
 import { previewServices } from "./services";
+import { listDatabaseFiles } from "./standIns/connection";
 
 export const devClient = axios.create({
     baseURL: `${previewServices.apiUrl}/dev`,
@@ -43,6 +44,7 @@ export const automation = {
     },
 
     executeSql: sql => useSyncStore.getState().replica.database.execute(sql),
+    listDatabaseFiles,
     listRouteNames: role => listRoutes(role).map(({ name }) => name),
     openRoute: ({ name, params }) => openRoute(name, params),
     setControls: controls => useControls.setState(controls),

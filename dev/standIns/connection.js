@@ -20,6 +20,10 @@ async function simulateReadFaults() {
     }
 }
 
+export function listDatabaseFiles() {
+    return callWorker({ method: "listFiles" });
+}
+
 export function openConnection(name) {
     return {
         async execute(sql, parameters) {

@@ -15,6 +15,7 @@ const methods = {
             .get(name)
             .selectObjects(sql, parameters.length ? parameters : undefined);
     },
+    listFiles: pool => pool.getFileNames(),
     deleteFile(pool, { name }) {
         connectionsByName.get(name)?.close();
         connectionsByName.delete(name);

@@ -1,5 +1,6 @@
 import { foundationScreens } from "./foundation";
 import { inboxScreens } from "./inboxes";
+import { teamScreens } from "./teams";
 
 /**
  * @typedef {object} Screen A screen or sheet that the screenshots and the screen checks visit.
@@ -14,7 +15,7 @@ import { inboxScreens } from "./inboxes";
  */
 
 /** @type {Screen[]} */
-export const screens = [...foundationScreens, ...inboxScreens];
+export const screens = [...foundationScreens, ...inboxScreens, ...teamScreens];
 
 export async function openScreen(
     phone,
