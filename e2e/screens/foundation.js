@@ -6,7 +6,44 @@ async function requestCode(phone) {
     await phone.getText("Check your email").waitFor();
 }
 
+const REJECTED_MUTATION = {
+    id: "mutation-1",
+    entity: "orders",
+    action: "create",
+    changedFields: {
+        retailer: "Target",
+        orderNumber: "102003418827",
+        total: "192.20",
+        shipToText: "418 Alder Row, Columbus, OH 43215",
+    },
+    error: { message: "You already have this order." },
+};
+
+async function storeRejectedMutation(phone) {
+    const { id, entity, action, changedFields, error } = REJECTED_MUTATION;
+    await phone.callPreview(
+        "executeSql",
+        `INSERT INTO mutations (id, entity, entityId, action, changedFields, localFields, error)
+        VALUES ('${id}', '${entity}', 'order-1', '${action}',
+            '${JSON.stringify(changedFields)}', '{}', '${JSON.stringify(error)}')`,
+    );
+    await phone.callPreview("resetQueries");
+    await phone.getText(error.message).waitFor();
+}
+
 export const foundationScreens = [
+    {
+        name: "rejected-edits",
+        route: "RejectedEdits",
+        prepare: storeRejectedMutation,
+        hasQuery: true,
+    },
+    { name: "rejected-edits-empty", route: "RejectedEdits" },
+    {
+        name: "rejected-edit-form",
+        route: "RejectedEditForm",
+        params: { rejectedMutation: REJECTED_MUTATION },
+    },
     { name: "sign-in", role: null },
     { name: "code-entry", role: null, prepare: requestCode },
     { name: "onboarding", route: "Onboarding" },

@@ -8,6 +8,12 @@ export const test = baseTest.extend({
     phone: async ({ page }, runTest) => {
         const uncaughtErrors = [];
         page.on("pageerror", error => uncaughtErrors.push(error.stack));
+        page.on("console", message => {
+            // The preview only logs text outside a Text element; on a phone it is an exception.
+            if (message.text().startsWith("Unexpected text node")) {
+                uncaughtErrors.push(message.text());
+            }
+        });
         await runTest(await openPhone(page));
         expect(uncaughtErrors).toEqual([]);
     },
