@@ -6,6 +6,7 @@ import DatePicker from "./standIns/DatePicker";
 import { fileSharing } from "./standIns/fileSharing";
 import { network } from "./standIns/network";
 import { systemBrowser } from "./standIns/systemBrowser";
+import { viewCapture } from "./standIns/viewCapture";
 
 const apiPort =
     new URLSearchParams(window.location.search).get("apiPort") ?? 8000;
@@ -25,4 +26,5 @@ export const previewServices = {
     preferenceStorage: localStorage,
     secureStorage: localStorage,
     systemBrowser,
+    viewCapture,
 };

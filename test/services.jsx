@@ -39,5 +39,6 @@ export function createTestServices(handlers) {
                 async () => "flipcrate://oauth?returnCode=return-1",
             ),
         },
+        viewCapture: { capturePng: jest.fn(async () => "cG5n") },
     };
 }

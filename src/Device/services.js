@@ -7,6 +7,7 @@ import { haptics } from "./haptics";
 import { network } from "./network";
 import { preferenceStorage, secureStorage } from "./storage";
 import { systemBrowser } from "./systemBrowser";
+import { viewCapture } from "./viewCapture";
 
 export const deviceServices = {
     billing,
@@ -19,4 +20,5 @@ export const deviceServices = {
     preferenceStorage,
     secureStorage,
     systemBrowser,
+    viewCapture,
 };

@@ -45,3 +45,13 @@ async function requeueMutation(transaction, mutation, correctedFields) {
         },
     });
 }
+
+/** Returns the values of `mutation` in their app form. */
+export function getChangedFields({ entity, changedFields }) {
+    return convertFields(getTable(entity), changedFields, "fromApi");
+}
+
+/** Returns the ID of the existing row that `mutation` edits, or null. */
+export function getUpdatedRowId(mutation) {
+    return mutation?.action === "update" ? mutation.entityId : null;
+}

@@ -1,10 +1,8 @@
 import { z } from "zod";
-import Banner from "../../Components/Banner";
 import AmountField from "../../Components/forms/AmountField";
 import FormScreen from "../../Components/forms/FormScreen";
 import TextField from "../../Components/forms/TextField";
 import { useZodForm } from "../../Components/forms/useZodForm";
-import FreeText from "../../Components/privacy/FreeText";
 import { useLocalWrite } from "../../Database/hooks";
 import { ADDRESS_MASK } from "../../Domain/masking";
 import {
@@ -14,6 +12,7 @@ import {
 } from "../../Domain/schemas";
 import { retryMutation } from "../../Sync/rejections";
 import { describeMutation, listTypedFields } from "./editedFields";
+import RejectionBanner from "./RejectionBanner";
 
 const TEXT_INPUT = {
     Field: TextField,
@@ -67,11 +66,7 @@ const RejectedEditFormScreen = ({ route }) => {
                 retryEdit({ id: mutation.id, correctedFields })
             }
         >
-            <Banner
-                tone="danger"
-                title="We couldn’t save this"
-                message={<FreeText text={mutation.error.message} />}
-            />
+            <RejectionBanner mutation={mutation} />
             {fields.map(({ Field, name, label, fieldProps }) => (
                 <Field key={name} name={name} label={label} {...fieldProps} />
             ))}
