@@ -1,6 +1,7 @@
 import { foundationScreens } from "./foundation";
 import { inboxScreens } from "./inboxes";
 import { teamScreens } from "./teams";
+import { orderScreens } from "./orders";
 
 /**
  * @typedef {object} Screen A screen or sheet that the screenshots and the screen checks visit.
@@ -15,7 +16,12 @@ import { teamScreens } from "./teams";
  */
 
 /** @type {Screen[]} */
-export const screens = [...foundationScreens, ...inboxScreens, ...teamScreens];
+export const screens = [
+    ...foundationScreens,
+    ...orderScreens,
+    ...inboxScreens,
+    ...teamScreens,
+];
 
 export async function openScreen(
     phone,

@@ -11,6 +11,8 @@ import { parseSearchTerms } from "../Domain/orderSearch";
  */
 
 const TRIGRAM_LENGTH = 3;
+// With more matches than this, reading orders by date is quicker than looking each match up.
+const MAX_INDEXED_MATCH_COUNT = 1500;
 
 const TEXT_MATCHES = "SELECT rowid FROM orderSearch WHERE orderSearch MATCH ?";
 const AMOUNT_MATCHES = `SELECT rowNumber FROM orders WHERE total BETWEEN ? AND ?
@@ -19,43 +21,33 @@ const AMOUNT_MATCHES = `SELECT rowNumber FROM orders WHERE total BETWEEN ? AND ?
     WHERE unitPrice BETWEEN ? AND ?`;
 
 const createCondition = (sql, ...parameters) => ({ sql, parameters });
-const hasTrigram = term => Array.from(term.text).length >= TRIGRAM_LENGTH;
-const isIndexedWord = term => hasTrigram(term) && !term.amountRange;
-const quoteTerm = term => `"${term.text.replace(/"/g, '""')}"`;
+const quotePhrase = text => `"${text.replace(/"/g, '""')}"`;
 
-function buildMatchCondition(terms) {
-    return createCondition(
-        `rowNumber IN (${TEXT_MATCHES})`,
-        terms.map(quoteTerm).join(" "),
+async function isSearchIndexUseful(database, text) {
+    if (Array.from(text).length < TRIGRAM_LENGTH) {
+        return false;
+    }
+    const excessMatches = await database.execute(
+        `${TEXT_MATCHES} LIMIT 1 OFFSET ${MAX_INDEXED_MATCH_COUNT}`,
+        [quotePhrase(text)],
     );
+    return excessMatches.length === 0;
 }
 
-function buildTermCondition(term) {
-    const textCondition = hasTrigram(term)
-        ? buildMatchCondition([term])
-        : createCondition("instr(searchDocument, ?)", term.text);
-    if (!term.amountRange) {
+async function buildTermCondition(database, { text, amountRange }) {
+    const textCondition = (await isSearchIndexUseful(database, text))
+        ? createCondition(`rowNumber IN (${TEXT_MATCHES})`, quotePhrase(text))
+        : createCondition("instr(searchDocument, ?)", text);
+    if (!amountRange) {
         return textCondition;
     }
-    const { min, max } = term.amountRange;
+    const bounds = [amountRange.min, amountRange.max];
     return createCondition(
         `(${textCondition.sql} OR rowNumber IN (${AMOUNT_MATCHES}))`,
         ...textCondition.parameters,
-        min,
-        max,
-        min,
-        max,
+        ...bounds,
+        ...bounds,
     );
-}
-
-function buildSearchConditions(searchText) {
-    const terms = parseSearchTerms(searchText);
-    // FTS5 intersects the words of one MATCH much faster than SQLite intersects subqueries.
-    const words = terms.filter(isIndexedWord);
-    return [
-        words.length > 0 && buildMatchCondition(words),
-        ...terms.filter(term => !isIndexedWord(term)).map(buildTermCondition),
-    ];
 }
 
 /**
@@ -63,7 +55,8 @@ function buildSearchConditions(searchText) {
  * @param {OrderFilter} filter
  * @returns {{sql: string, parameters: unknown[]}}
  */
-export function buildOrderCondition(
+export async function buildOrderCondition(
+    database,
     {
         searchText = "",
         status,
@@ -81,7 +74,9 @@ export function buildOrderCondition(
                 lastRow.orderedAt,
                 lastRow.id,
             ),
-        status && createCondition("status = ?", status),
+        // The unary plus keeps SQLite from preferring the status index to those for search.
+        status &&
+            createCondition(searchText ? "+status = ?" : "status = ?", status),
         range &&
             createCondition(
                 "orderedAt >= ? AND orderedAt < ?",
@@ -95,8 +90,10 @@ export function buildOrderCondition(
             ),
         hasNewCancellation && createCondition("hasNewCancellation"),
         needsReview && createCondition("needsReview"),
-        ...buildSearchConditions(searchText),
     ].filter(Boolean);
+    for (const term of parseSearchTerms(searchText)) {
+        conditions.push(await buildTermCondition(database, term));
+    }
     return {
         sql: conditions.map(({ sql }) => sql).join(" AND ") || "true",
         parameters: conditions.flatMap(({ parameters }) => parameters),

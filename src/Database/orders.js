@@ -6,7 +6,6 @@ import {
     getMonth,
     getMonthRange,
 } from "../Domain/dates";
-import { ORDER_STATUSES } from "../Domain/orders";
 import { decodeRow } from "./columnTypes";
 import { buildOrderCondition } from "./orderFilter";
 import { PAGE_SIZE } from "./rows";
@@ -14,12 +13,13 @@ import { ordersTable } from "./tables/orders";
 
 const NEWEST_FIRST = "orderedAt DESC, id DESC";
 
-/** Returns the orders that match `condition`, each with its first `title` and its unit counts. */
+/** Returns the orders that match `filter`, each with its first `title` and its unit counts. */
 async function selectSummaries(
     database,
-    condition,
-    { sortOrder = NEWEST_FIRST, limit = PAGE_SIZE } = {},
+    filter,
+    { lastRow, sortOrder = NEWEST_FIRST, limit = PAGE_SIZE } = {},
 ) {
+    const condition = await buildOrderCondition(database, filter, lastRow);
     // The inner query limits the rows first, so that items are read for one page only.
     const rows = await database.execute(
         `SELECT *,
@@ -39,7 +39,7 @@ async function selectSummaries(
 
 /** Returns one page of order summaries, newest first. */
 export function listOrders(database, filter, lastRow) {
-    return selectSummaries(database, buildOrderCondition(filter, lastRow));
+    return selectSummaries(database, filter, { lastRow });
 }
 
 /** listOrders, with each order's `day` and that day's `dayOrderCount` under the same filter. */
@@ -72,15 +72,19 @@ export async function listOrdersByDay(database, { filter, timeZone, lastRow }) {
 }
 
 export function listOrderSummaries(database, orderIds) {
-    return selectSummaries(database, buildOrderCondition({ orderIds }), {
-        limit: orderIds.length,
-    });
+    return selectSummaries(
+        database,
+        { orderIds },
+        {
+            limit: orderIds.length,
+        },
+    );
 }
 
 export function listNewCancellations(database, limit) {
     return selectSummaries(
         database,
-        buildOrderCondition({ hasNewCancellation: true }),
+        { hasNewCancellation: true },
         {
             sortOrder: "canceledAt DESC",
             limit,
@@ -89,7 +93,7 @@ export function listNewCancellations(database, limit) {
 }
 
 export async function listOrderIds(database, filter) {
-    const { sql, parameters } = buildOrderCondition(filter);
+    const { sql, parameters } = await buildOrderCondition(database, filter);
     const rows = await database.execute(
         `SELECT id FROM orders WHERE ${sql}`,
         parameters,
@@ -98,7 +102,7 @@ export async function listOrderIds(database, filter) {
 }
 
 export async function countOrders(database, filter) {
-    const { sql, parameters } = buildOrderCondition(filter);
+    const { sql, parameters } = await buildOrderCondition(database, filter);
     const [{ orderCount }] = await database.execute(
         `SELECT count(*) AS orderCount FROM orders WHERE ${sql}`,
         parameters,
@@ -108,14 +112,22 @@ export async function countOrders(database, filter) {
 
 /** Returns { all, confirmed, shipped, delivered, canceled }. */
 export async function countOrdersByStatus(database, filter) {
-    const { sql, parameters } = buildOrderCondition(filter);
-    const statusCounts = Object.keys(ORDER_STATUSES).map(
-        status => `count(*) FILTER (WHERE status = '${status}') AS ${status}`,
-    );
-    const [counts] = await database.execute(
-        `SELECT count(*) AS "all", ${statusCounts} FROM orders WHERE ${sql}`,
+    const { sql, parameters } = await buildOrderCondition(database, filter);
+    const rows = await database.execute(
+        `SELECT status, count(*) AS orderCount FROM orders WHERE ${sql} GROUP BY status`,
         parameters,
     );
+    const counts = {
+        all: 0,
+        confirmed: 0,
+        shipped: 0,
+        delivered: 0,
+        canceled: 0,
+    };
+    for (const { status, orderCount } of rows) {
+        counts[status] = orderCount;
+        counts.all += orderCount;
+    }
     return counts;
 }
 

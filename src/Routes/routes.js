@@ -7,6 +7,9 @@ import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
 import { settingsRoutes } from "../Screens/settings/routes";
 import { teamRoutes } from "../Screens/team/routes";
 import { dashboardRoutes } from "../Screens/dashboard/routes";
+import { orderRoutes } from "../Screens/orders/routes";
+import { reviewRoutes } from "../Screens/review/routes";
+import { dropRoutes } from "../Screens/drops/routes";
 
 // A route is { name, component, roles?, MenuBadge? }. `roles` defaults to owners and helpers;
 // `MenuBadge` is a component shown beside its drawer entry.
@@ -19,6 +22,9 @@ const routes = [
     ...rejectedEditRoutes,
     ...settingsRoutes,
     ...teamRoutes,
+    ...orderRoutes,
+    ...reviewRoutes,
+    ...dropRoutes,
 ];
 
 export function listRoutes(role) {

@@ -41,7 +41,9 @@ export default [
         reviewReason TEXT,
         searchText TEXT
     )`,
-    "CREATE INDEX ordersByDate ON orders (orderedAt, id, status)",
+    // These two cover the pages and the counts of a search that FTS5 cannot narrow.
+    "CREATE INDEX ordersByDate ON orders (orderedAt, id, status, searchDocument)",
+    "CREATE INDEX orderDocumentsByStatus ON orders (status, searchDocument)",
     "CREATE INDEX ordersByStatus ON orders (status, orderedAt, id)",
     "CREATE INDEX ordersByInbox ON orders (inboxId)",
     "CREATE INDEX ordersByNumber ON orders (orderNumberKey)",
