@@ -1,5 +1,7 @@
 import { automation, devClient } from "./automation";
+import CameraPanel from "./CameraPanel";
 import { useControls } from "./controls";
+import NotificationPanel from "./NotificationPanel";
 import { TEST_LOGINS } from "./testLogins";
 
 const CONTROL_LABELS = {
@@ -74,6 +76,8 @@ const Panel = () => {
                     </label>
                 ))}
             </fieldset>
+            <CameraPanel />
+            <NotificationPanel />
         </>
     );
 };

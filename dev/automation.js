@@ -9,7 +9,9 @@ import { useSyncStore } from "../src/stores/syncStore";
 import { selectReplicaKey } from "../src/Sync/replica";
 import { useControls } from "./controls";
 import { previewServices } from "./services";
+import { showBarcode } from "./standIns/camera";
 import { listDatabaseFiles } from "./standIns/connection";
+import { tapNotification, useNotificationCenter } from "./standIns/push";
 
 export const devClient = axios.create({
     baseURL: `${previewServices.apiUrl}/dev`,
@@ -44,9 +46,12 @@ export const automation = {
     },
 
     executeSql: sql => useSyncStore.getState().replica.database.execute(sql),
+    getNotifications: () => useNotificationCenter.getState(),
     listDatabaseFiles,
     listRouteNames: role => listRoutes(role).map(({ name }) => name),
     openRoute: ({ name, params }) => openRoute(name, params),
     setControls: controls => useControls.setState(controls),
     setPreferences: preferences => usePreferencesStore.setState(preferences),
+    showBarcode,
+    tapNotification,
 };

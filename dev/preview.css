@@ -49,6 +49,8 @@ body {
 #panel {
     display: none;
     width: 230px;
+    max-height: 100vh;
+    overflow-y: auto;
     font: 13px Poppins-Regular;
     color: #0f1f36;
 }

@@ -1,10 +1,12 @@
 import { useControls } from "./controls";
 import { createFakeBilling } from "./standIns/billing";
+import { camera } from "./standIns/camera";
 import { clipboard } from "./standIns/clipboard";
 import { openConnection } from "./standIns/connection";
 import DatePicker from "./standIns/DatePicker";
 import { fileSharing } from "./standIns/fileSharing";
 import { network } from "./standIns/network";
+import { push } from "./standIns/push";
 import { systemBrowser } from "./standIns/systemBrowser";
 import { viewCapture } from "./standIns/viewCapture";
 
@@ -17,6 +19,7 @@ export const previewServices = {
         storage: localStorage,
         getPurchaseStatus: () => useControls.getState().purchaseStatus,
     }),
+    camera,
     clipboard,
     DatePicker,
     fileSharing,
@@ -24,6 +27,7 @@ export const previewServices = {
     network,
     openConnection,
     preferenceStorage: localStorage,
+    push,
     secureStorage: localStorage,
     systemBrowser,
     viewCapture,

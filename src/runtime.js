@@ -1,6 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 import { createApiClient } from "./Api/client";
 import { createDatabaseFiles } from "./Database/databaseFiles";
+import { startNotifier } from "./Notifications/notifier";
 import { useCapabilitiesStore } from "./stores/capabilitiesStore";
 import { persistStore } from "./stores/persistStore";
 import { usePreferencesStore } from "./stores/preferencesStore";
@@ -38,6 +39,7 @@ async function createRuntime(adapters) {
             getSession: useSessionStore.getState,
         }),
         databaseFiles: createDatabaseFiles(adapters),
+        notifier: startNotifier(adapters.push),
         // react-query would otherwise pause SQLite queries while the phone is offline.
         queryClient: new QueryClient({
             defaultOptions: {
@@ -53,6 +55,7 @@ async function createRuntime(adapters) {
         persistStore(useCapabilitiesStore, preferenceStorage, "capabilities"),
     ]);
     unsubscribers.push(
+        services.notifier.stop,
         network.subscribe(isConnected =>
             useSyncStore.setState({ isConnected }),
         ),

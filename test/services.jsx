@@ -1,7 +1,9 @@
 import { TextInput } from "react-native";
 import { createFakeBilling } from "../dev/standIns/billing";
+import { createTestCamera } from "./camera";
 import { createConnectionOpener } from "./database";
 import { createHttpAdapter } from "./http";
+import { createTestPush } from "./push";
 import { createMemoryStorage } from "./storage";
 
 /** Choose a value with fireEvent.changeText on the label "Selected date" or "Selected time". */
@@ -19,6 +21,7 @@ export function createTestServices(handlers) {
     return {
         apiUrl: "https://api.example.com",
         billing: createFakeBilling({ storage: createMemoryStorage() }),
+        camera: createTestCamera(),
         clipboard: {
             readText: jest.fn(async () => ""),
             writeText: jest.fn(async () => {}),
@@ -33,6 +36,7 @@ export function createTestServices(handlers) {
         },
         openConnection: createConnectionOpener(),
         preferenceStorage: createMemoryStorage(),
+        push: createTestPush(),
         secureStorage: createMemoryStorage(),
         systemBrowser: {
             openConsentPage: jest.fn(

@@ -1,5 +1,6 @@
 import { foundationScreens } from "./foundation";
 import { inboxScreens } from "./inboxes";
+import { packageScreens } from "./packages";
 import { teamScreens } from "./teams";
 import { orderScreens } from "./orders";
 
@@ -21,6 +22,7 @@ export const screens = [
     ...orderScreens,
     ...inboxScreens,
     ...teamScreens,
+    ...packageScreens,
 ];
 
 export async function openScreen(

@@ -1,5 +1,10 @@
-import { getStaleCutoff, PACKAGE_GROUP_TITLES } from "../Domain/packages";
+import {
+    getStaleCutoff,
+    PACKAGE_GROUP_TITLES,
+    selectPackedItems,
+} from "../Domain/packages";
 import { decodeRow } from "./columnTypes";
+import { listOrdersWithItems } from "./orders";
 import { PAGE_SIZE } from "./rows";
 import { packagesTable, UNKNOWN_ETA_KEY } from "./tables/packages";
 
@@ -36,7 +41,7 @@ function buildCondition({ group, direction = "inbound", calendar }) {
 }
 
 /** Returns packages with their `placeLabel`, and the `retailer` and `itemTitle` that name them. */
-async function selectPackages(database, clauses, parameters) {
+export async function selectPackages(database, clauses, parameters) {
     const rows = await database.execute(
         `SELECT packages.*,
             (SELECT label FROM places WHERE id = packages.placeId) AS placeLabel,
@@ -44,7 +49,8 @@ async function selectPackages(database, clauses, parameters) {
             coalesce(
                 (SELECT title FROM orderItems WHERE id = packages.orderItemIds ->> 0),
                 (SELECT title FROM orderItems WHERE orderId = packages.orderIds ->> 0
-                    ORDER BY canceledQuantity = quantity, lineIndex LIMIT 1)
+                    ORDER BY canceledQuantity = quantity, lineIndex LIMIT 1),
+                (SELECT title FROM sales WHERE id = packages.saleId)
             ) AS itemTitle
         FROM packages ${clauses}`,
         parameters,
@@ -123,6 +129,31 @@ export function listOrderPackages(database, orderId) {
 export async function getPackage(database, id) {
     const [parcel] = await selectPackages(database, "WHERE id = ?", [id]);
     return parcel ?? null;
+}
+
+/** getPackage with its `orders`, whose `items` are those inside the package. */
+export async function getPackageWithContents(database, id) {
+    const parcel = await getPackage(database, id);
+    if (!parcel) {
+        return null;
+    }
+    // A packer's package has no `orderIds`.
+    const orders = await listOrdersWithItems(database, parcel.orderIds ?? []);
+    return {
+        ...parcel,
+        orders: orders.map(order => ({
+            ...order,
+            items: selectPackedItems(parcel, order.items),
+        })),
+    };
+}
+
+export async function hasPackages(database, direction) {
+    const rows = await database.execute(
+        "SELECT 1 FROM packages WHERE direction = ? LIMIT 1",
+        [direction],
+    );
+    return rows.length > 0;
 }
 
 /** Returns the package with the longest of `trackingNumbers`, or null. */

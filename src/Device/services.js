@@ -1,16 +1,19 @@
 import { billing } from "./billing";
+import { camera } from "./camera";
 import { clipboard } from "./clipboard";
 import { openConnection } from "./connection";
 import DatePicker from "./DatePicker";
 import { fileSharing } from "./fileSharing";
 import { haptics } from "./haptics";
 import { network } from "./network";
+import { createPush } from "./push";
 import { preferenceStorage, secureStorage } from "./storage";
 import { systemBrowser } from "./systemBrowser";
 import { viewCapture } from "./viewCapture";
 
 export const deviceServices = {
     billing,
+    camera,
     clipboard,
     DatePicker,
     fileSharing,
@@ -18,6 +21,7 @@ export const deviceServices = {
     network,
     openConnection,
     preferenceStorage,
+    push: createPush(),
     secureStorage,
     systemBrowser,
     viewCapture,

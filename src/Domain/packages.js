@@ -125,3 +125,14 @@ export function formatPackageSubtitle(parcel) {
         "No tracking number"
     );
 }
+
+/** Returns those of one order's `items` that the package's emails name, or else all of them. */
+export function selectPackedItems({ orderItemIds }, items) {
+    const namedItems = items.filter(({ id }) => orderItemIds.includes(id));
+    return (namedItems.length > 0 ? namedItems : items)
+        .map(item => ({
+            ...item,
+            quantity: item.quantity - item.canceledQuantity,
+        }))
+        .filter(({ quantity }) => quantity > 0);
+}

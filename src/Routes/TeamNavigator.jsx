@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRole } from "../Config/team";
+import { useNotifications } from "../Notifications/hooks";
 import { useSessionStore } from "../stores/sessionStore";
 import { useSyncTriggers } from "../Sync/useSyncTriggers";
 import DrawerMenu from "./DrawerMenu";
@@ -54,6 +55,7 @@ function renderStackScreens(role) {
 
 const ManagerStack = () => {
     const isOnboarding = useSessionStore(state => state.isOnboarding);
+    useNotifications();
     return (
         <Stack.Navigator
             initialRouteName={isOnboarding ? "Onboarding" : "Tabs"}

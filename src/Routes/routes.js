@@ -1,9 +1,12 @@
 import { MANAGER_ROLES } from "../Domain/roles";
+import { alertRoutes } from "../Screens/alerts/routes";
 import { inboxRoutes } from "../Screens/inboxes/routes";
 import { onboardingRoutes } from "../Screens/onboarding/routes";
+import { packageRoutes } from "../Screens/packages/routes";
 import { placeRoutes } from "../Screens/places/routes";
 import { planRoutes } from "../Screens/plan/routes";
 import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
+import { scannerRoutes } from "../Screens/scanner/routes";
 import { settingsRoutes } from "../Screens/settings/routes";
 import { teamRoutes } from "../Screens/team/routes";
 import { dashboardRoutes } from "../Screens/dashboard/routes";
@@ -25,6 +28,9 @@ const routes = [
     ...orderRoutes,
     ...reviewRoutes,
     ...dropRoutes,
+    ...alertRoutes,
+    ...packageRoutes,
+    ...scannerRoutes,
 ];
 
 export function listRoutes(role) {

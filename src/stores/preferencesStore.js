@@ -5,6 +5,7 @@ export const usePreferencesStore = create(set => ({
     isMasked: false,
     // "system", "light" or "dark".
     appearance: "system",
+    hasRequestedNotifications: false,
 
     toggleMasking: () => set(state => ({ isMasked: !state.isMasked })),
     setAppearance: appearance => set({ appearance }),

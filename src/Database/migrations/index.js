@@ -5,6 +5,7 @@ import createOrders from "./04-orders";
 import createPackages from "./05-packages";
 import createInventory from "./06-inventory";
 import createSales from "./07-sales";
+import createAlerts from "./09-alerts";
 import createMembers from "./10-members";
 import createDrops from "./12-drops";
 
@@ -17,6 +18,7 @@ export const migrations = [
     createPackages,
     createInventory,
     createSales,
+    createAlerts,
     createMembers,
     createDrops,
 ];

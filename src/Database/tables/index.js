@@ -1,3 +1,4 @@
+import { alertPreferencesTable, alertsTable, remindersTable } from "./alerts";
 import { inboxesTable } from "./inboxes";
 import {
     inventoryAdjustmentsTable,
@@ -40,6 +41,9 @@ export const tables = [
     refundsTable,
     feeRulesTable,
     membersTable,
+    alertsTable,
+    alertPreferencesTable,
+    remindersTable,
 ];
 
 export function getTable(entity) {

@@ -1,29 +1,40 @@
-import { z } from "zod";
 import FormScreen from "../../Components/forms/FormScreen";
 import TextField from "../../Components/forms/TextField";
 import { useZodForm } from "../../Components/forms/useZodForm";
 import { useLocalWrite } from "../../Database/hooks";
 import { createPlace, deletePlace, updatePlace } from "../../Database/places";
 import { ADDRESS_MASK, AMOUNT_MASK } from "../../Domain/masking";
-import { createTextSchema } from "../../Domain/schemas";
-
-const placeSchema = z.object({
-    label: createTextSchema(60, "Name this place, like Home."),
-    addressText: createTextSchema(300, "Enter the street, city and state."),
-    postalCode: createTextSchema(12, "Enter the ZIP code."),
-});
-
-const EMPTY_PLACE = { label: "", addressText: "", postalCode: "" };
+import {
+    findPostalCode,
+    joinAddressLines,
+    placeSchema,
+} from "../../Domain/places";
 
 const PlaceFormScreen = ({ route }) => {
-    const place = route.params?.place;
-    const form = useZodForm(placeSchema, place ?? EMPTY_PLACE);
+    const { place, addressText = "" } = route.params ?? {};
+    const form = useZodForm(
+        placeSchema,
+        place ?? {
+            label: "",
+            addressText,
+            postalCode: findPostalCode(addressText),
+        },
+    );
     const addPlace = useLocalWrite(createPlace);
     const editPlace = useLocalWrite(updatePlace);
     const removePlace = useLocalWrite(deletePlace);
 
     const savePlace = (values, editedValues) =>
         place ? editPlace({ id: place.id, ...editedValues }) : addPlace(values);
+
+    const changeAddress = text => {
+        const options = { shouldDirty: true, shouldValidate: true };
+        const postalCode = findPostalCode(text);
+        form.setValue("addressText", joinAddressLines(text), options);
+        if (postalCode) {
+            form.setValue("postalCode", postalCode, options);
+        }
+    };
 
     return (
         <FormScreen
@@ -55,10 +66,12 @@ const PlaceFormScreen = ({ route }) => {
                 autoCapitalize="words"
                 autoComplete="street-address"
                 nextName="postalCode"
+                onChangeText={changeAddress}
             />
             <TextField
                 name="postalCode"
                 label="ZIP code"
+                hint="Orders and packages to this ZIP code join this place, earlier ones too."
                 mask={AMOUNT_MASK}
                 autoCapitalize="characters"
                 autoComplete="postal-code"

@@ -1,0 +1,3 @@
+import AlertsScreen from "./AlertsScreen";
+
+export const alertRoutes = [{ name: "Alerts", component: AlertsScreen }];
