@@ -1,13 +1,16 @@
 // A product is all lots with one normalized title and variant, plus those merged into it.
-import { foldText, joinDetails } from "./text";
+import { foldText, formatNumber, joinDetails } from "./text";
 
 const VARIANT_LABEL = /\b(?:size|colou?r)\b/gi;
+const MAX_SEARCH_WORD_COUNT = 20;
+// Whitespace and punctuation, except the + that tells "S24+" from "S24".
+const SEPARATORS = /[\s!-*,-/:-@[-`{-~·\u2010-\u2027]+/g;
 
 /** "Pokémon™ TCG: Scarlet & Violet" → "pokemon tcg scarlet and violet" */
 export function normalizeProductText(text) {
     return foldText(text.replace(/[™®©'’]/g, ""))
         .replace(/&/g, " and ")
-        .replace(/[\s!-*,-/:-@[-`{-~·\u2010-\u2027]+/g, " ")
+        .replace(SEPARATORS, " ")
         .trim();
 }
 
@@ -16,6 +19,13 @@ export function getTitleKey({ title, variant }) {
     return [title ?? "", (variant ?? "").replace(VARIANT_LABEL, "")]
         .map(normalizeProductText)
         .join("|");
+}
+
+/** Returns the words that a title key must contain to match `searchText`. */
+export function listSearchWords(searchText) {
+    return normalizeProductText(searchText.replace(VARIANT_LABEL, ""))
+        .split(" ")
+        .slice(0, MAX_SEARCH_WORD_COUNT);
 }
 
 /**
@@ -42,7 +52,20 @@ export function getBarcodeKey(barcode) {
     return /^\d{8,14}$/.test(code) ? code.padStart(14, "0") : code;
 }
 
+/** "10.5" → "Size 10.5", because a bare number reads as a quantity. */
+export function formatVariant(variant) {
+    return /^\d{1,2}(\.5)?$/.test(variant) ? `Size ${variant}` : variant;
+}
+
 /** "Kobe 6 Protro · Size 10" */
 export function formatProductName({ title, variant }) {
-    return joinDetails(title, variant);
+    return joinDetails(title, formatVariant(variant));
+}
+
+/** "2 × Prismatic Evolutions ETB", or only the name for one unit. */
+export function formatSoldUnits(sale) {
+    const name = formatProductName(sale);
+    return sale.quantity > 1
+        ? `${formatNumber(sale.quantity)} × ${name}`
+        : name;
 }

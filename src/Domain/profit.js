@@ -1,4 +1,6 @@
 // The profit formula. Every screen and export gets its figures from this module.
+import { sumBy } from "./sums";
+import { formatNumber } from "./text";
 
 /**
  * @typedef {object} LedgerAmounts The cents of one ledger entry, or the sums of several.
@@ -7,6 +9,10 @@
  * @property {number} shippingCost
  * @property {?number} cost Of the units that left inventory: negative for a restock, null if unknown.
  */
+
+function needsCost({ cost }) {
+    return cost === null;
+}
 
 export function calculatePayout({ revenue, fees }) {
     return revenue - fees;
@@ -21,9 +27,21 @@ function calculateProceeds(amounts) {
  * @returns {?number} Null while the cost is unknown.
  */
 export function calculateProfit(amounts) {
-    return amounts.cost === null
+    return needsCost(amounts)
         ? null
         : calculateProceeds(amounts) - amounts.cost;
+}
+
+/** Returns the LedgerAmounts of `entries` together, such as a sale and its refunds. */
+export function combineEntries(entries) {
+    return {
+        revenue: sumBy(entries, entry => entry.revenue),
+        fees: sumBy(entries, entry => entry.fees),
+        shippingCost: sumBy(entries, entry => entry.shippingCost),
+        cost: entries.some(needsCost)
+            ? null
+            : sumBy(entries, entry => entry.cost),
+    };
 }
 
 /** Profit as a whole percentage of the cost, or null without a cost. */
@@ -33,17 +51,19 @@ export function calculateReturnPercent(amounts) {
         : null;
 }
 
+/** -12 → "−12%" */
+export function formatReturnPercent(percent) {
+    return `${percent < 0 ? "−" : ""}${formatNumber(Math.abs(percent))}%`;
+}
+
 /**
  * Adds up rows of `ledgerEntries`, `ledgerDays` or `ledgerProducts`. Entries that need a cost count
  * in every figure but `costOfGoods` and `profit`, so that
  * profit = grossSales − refunds − fees − shippingCost − costOfGoods − uncostedProceeds.
  */
 export function summarizeLedger(rows) {
-    const sumValues = (selectedRows, getValue) =>
-        selectedRows.reduce((total, row) => total + getValue(row), 0);
     const countEntries = selectedRows =>
-        sumValues(selectedRows, row => row.rowCount ?? 1);
-    const needsCost = row => row.cost === null;
+        sumBy(selectedRows, row => row.rowCount ?? 1);
 
     const sales = rows.filter(row => row.kind === "sale");
     const refunds = rows.filter(row => row.kind === "refund");
@@ -54,22 +74,22 @@ export function summarizeLedger(rows) {
 
     return {
         saleCount: countEntries(sales),
-        soldQuantity: sumValues(salesAndRefunds, row => row.quantity),
-        grossSales: sumValues(sales, row => row.revenue),
-        refunds: sumValues(refunds, row => -row.revenue),
-        fees: sumValues(salesAndRefunds, row => row.fees),
-        payout: sumValues(salesAndRefunds, calculatePayout),
-        shippingCost: sumValues(sales, row => row.shippingCost),
-        recoveredAmount: sumValues(costedRows, getRecoveredAmount),
-        costOfGoods: sumValues(
+        soldQuantity: sumBy(salesAndRefunds, row => row.quantity),
+        grossSales: sumBy(sales, row => row.revenue),
+        refunds: sumBy(refunds, row => -row.revenue),
+        fees: sumBy(salesAndRefunds, row => row.fees),
+        payout: sumBy(salesAndRefunds, calculatePayout),
+        shippingCost: sumBy(sales, row => row.shippingCost),
+        recoveredAmount: sumBy(costedRows, getRecoveredAmount),
+        costOfGoods: sumBy(
             costedRows,
             row => row.cost - getRecoveredAmount(row),
         ),
-        uncostedProceeds: sumValues(
+        uncostedProceeds: sumBy(
             salesAndRefunds.filter(needsCost),
             calculateProceeds,
         ),
         needsCostCount: countEntries(sales.filter(needsCost)),
-        profit: sumValues(costedRows, calculateProfit),
+        profit: sumBy(costedRows, calculateProfit),
     };
 }

@@ -90,7 +90,7 @@ const lots = [
     )`,
 ];
 
-// What each lot adds to its product.
+// What each lot adds to its product. `stockRank` is 2 in stock, 1 incoming and 0 with no unit left.
 const lotStock = [
     `CREATE TABLE lotStock (
         id TEXT PRIMARY KEY,
@@ -105,9 +105,12 @@ const lotStock = [
         incomingQuantity INTEGER AS (iif(status = 'incoming', quantity, 0)),
         inStockCost INTEGER AS (coalesce(inStockQuantity * unitCost, 0)),
         incomingCost INTEGER AS (coalesce(incomingQuantity * unitCost, 0)),
-        uncostedLotCount INTEGER AS (unitCost IS NULL)
+        uncostedLotCount INTEGER AS (unitCost IS NULL),
+        stockRank INTEGER AS (CASE WHEN quantity = 0 THEN 0 WHEN status = 'incoming' THEN 1 ELSE 2 END)
     ) WITHOUT ROWID`,
     "CREATE INDEX lotStockByProduct ON lotStock (productKey, purchasedOn)",
+    "CREATE INDEX lotStockByRank ON lotStock (productKey, stockRank, purchasedOn)",
+    "CREATE INDEX lotStockNeedingCost ON lotStock (productKey) WHERE unitCost IS NULL",
     `CREATE VIEW currentLotStock AS
     SELECT id, productKey, purchasedOn, status, unitCost, quantity, soldQuantity, adjustedQuantity
     FROM lots`,
@@ -149,17 +152,16 @@ const products = [
         hasAdjustments INTEGER AS (adjustedQuantity > 0),
         needsCost INTEGER AS (uncostedLotCount > 0)
     ) WITHOUT ROWID`,
-    "CREATE INDEX productsByDay ON products (lastPurchasedOn)",
+    "CREATE INDEX productsByDay ON products (isAvailable, lastPurchasedOn)",
     ...[
         "isInStock",
         "isIncoming",
-        "isAvailable",
         "isSoldOut",
         "hasAdjustments",
         "needsCost",
     ].map(
         flag =>
-            `CREATE INDEX productsByDay_${flag} ON products (lastPurchasedOn) WHERE ${flag}`,
+            `CREATE INDEX productsByDay_${flag} ON products (isAvailable, lastPurchasedOn) WHERE ${flag}`,
     ),
     ...buildSumTriggers({
         source: "lotStock",

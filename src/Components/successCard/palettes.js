@@ -1,0 +1,45 @@
+import { darkColors, lightColors } from "../../Config/colors";
+
+// A shared image looks the same in light and dark mode.
+export const PALETTES = [
+    {
+        name: "Navy",
+        background: lightColors.surfaceInverse,
+        circle: darkColors.header,
+        text: lightColors.onPrimary,
+        secondaryText: darkColors.neutral,
+        headline: lightColors.accentText,
+        badge: lightColors.accent,
+        badgeText: lightColors.onAccent,
+    },
+    {
+        name: "Blue",
+        background: lightColors.primary,
+        circle: lightColors.headerInset,
+        text: lightColors.onPrimary,
+        secondaryText: lightColors.onPrimary,
+        headline: lightColors.onPrimary,
+        badge: lightColors.accent,
+        badgeText: lightColors.onAccent,
+    },
+    {
+        name: "Amber",
+        background: lightColors.accent,
+        circle: lightColors.surfaceInverse,
+        text: lightColors.onAccent,
+        secondaryText: lightColors.onAccent,
+        headline: lightColors.surfaceInverse,
+        badge: lightColors.surfaceInverse,
+        badgeText: lightColors.onPrimary,
+    },
+    {
+        name: "Light",
+        background: lightColors.surfaceMuted,
+        circle: lightColors.border,
+        text: lightColors.text,
+        secondaryText: lightColors.textSecondary,
+        headline: lightColors.link,
+        badge: lightColors.accent,
+        badgeText: lightColors.onAccent,
+    },
+];

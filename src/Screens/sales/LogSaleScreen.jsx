@@ -1,0 +1,154 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import AmountField from "../../Components/forms/AmountField";
+import DateField from "../../Components/forms/DateField";
+import FieldRow from "../../Components/forms/FieldRow";
+import FormLoader from "../../Components/forms/FormLoader";
+import FormScreen from "../../Components/forms/FormScreen";
+import QuantityField from "../../Components/forms/QuantityField";
+import { useZodForm } from "../../Components/forms/useZodForm";
+import { useFormatAmount } from "../../Components/privacy/useMasking";
+import TextButton from "../../Components/TextButton";
+import { useServices } from "../../Config/services";
+import { useCalendar } from "../../Config/team";
+import { useLocalWrite } from "../../Database/hooks";
+import { createSale, updateSale } from "../../Database/sales";
+import { calculateCost, countUnits, takeUnits } from "../../Domain/allocations";
+import {
+    buildSaleFields,
+    buildSaleValues,
+    createSaleSchema,
+} from "../../Domain/saleForm";
+import { amountSchema } from "../../Domain/schemas";
+import {
+    createStockQuantitySchema,
+    parseAmountOrZero,
+} from "../../Domain/stockSchemas";
+import { openRoute } from "../../Routes/navigation";
+import { retryMutation } from "../../Sync/rejections";
+import RejectionBanner from "../rejectedEdits/RejectionBanner";
+import BuyerFields from "./BuyerFields";
+import PlatformFields from "./PlatformFields";
+import ProfitPreview from "./ProfitPreview";
+import { readSaleFormData } from "./saleFormData";
+import SaleItemField from "./SaleItemField";
+
+const SalePreview = ({ portions = [] }) => {
+    const values = useWatch();
+    const formatAmount = useFormatAmount();
+    const quantity = createStockQuantitySchema(countUnits(portions)).safeParse(
+        values.quantity,
+    ).data;
+    const revenue = amountSchema.safeParse(values.price).data;
+    if (quantity === undefined || revenue === undefined) {
+        return (
+            <ProfitPreview
+                amounts={null}
+                caption="Updates with the item, quantity and price."
+            />
+        );
+    }
+    const shippingCost = parseAmountOrZero(values.shippingCost);
+    const cost = calculateCost(takeUnits(portions, quantity));
+    return (
+        <ProfitPreview
+            amounts={{
+                revenue,
+                fees: parseAmountOrZero(values.fees),
+                shippingCost,
+                cost,
+            }}
+            caption={`After ${formatAmount(cost)} item cost and ${formatAmount(shippingCost)} shipping`}
+        />
+    );
+};
+
+const SaleForm = ({
+    title,
+    sale,
+    rejectedMutation,
+    initialFields,
+    stock,
+    feeRules,
+}) => {
+    const navigation = useNavigation();
+    const { haptics } = useServices();
+    const { today } = useCalendar();
+    const portions = stock?.portions;
+    const form = useZodForm(
+        createSaleSchema({ portions, refunds: sale?.refunds, today }),
+        buildSaleValues(initialFields, today),
+    );
+    const addSale = useLocalWrite(createSale);
+    const editSale = useLocalWrite(updateSale);
+    const retrySale = useLocalWrite(retryMutation);
+
+    const saveSale = (values, editedValues) => {
+        const fields = buildSaleFields({
+            values,
+            editedValues,
+            portions,
+            sale,
+        });
+        if (rejectedMutation) {
+            return retrySale({
+                id: rejectedMutation.id,
+                correctedFields: fields,
+            });
+        }
+        return sale ? editSale({ id: sale.id, ...fields }) : addSale(fields);
+    };
+
+    const openBoard = () => {
+        haptics.signalSuccess();
+        openRoute("Sales", { filter: "all" });
+    };
+
+    return (
+        <FormScreen
+            title={title}
+            form={form}
+            submitLabel="Save sale"
+            onSubmit={saveSale}
+            onSaved={sale ? undefined : openBoard}
+            footer={<SalePreview portions={portions} />}
+        >
+            {rejectedMutation && (
+                <RejectionBanner mutation={rejectedMutation} />
+            )}
+            <SaleItemField stock={stock} />
+            <FieldRow>
+                <QuantityField
+                    name="quantity"
+                    label="Quantity"
+                    nextName="price"
+                />
+                <AmountField
+                    name="price"
+                    label="Sale price, total"
+                    hint="With shipping, no tax"
+                    placeholder="0.00"
+                    nextName="fees"
+                />
+            </FieldRow>
+            <PlatformFields feeRules={feeRules} />
+            <DateField name="soldAt" label="Date" />
+            <BuyerFields />
+            <TextButton
+                label="Edit fee estimates"
+                onPress={() => navigation.navigate("FeeRules")}
+            />
+        </FormScreen>
+    );
+};
+
+const LogSaleScreen = ({ route }) => {
+    const title = route.params?.saleId ? "Edit sale" : "Log sale";
+    return (
+        <FormLoader title={title} readData={readSaleFormData}>
+            {data => <SaleForm title={title} {...data} />}
+        </FormLoader>
+    );
+};
+
+export default LogSaleScreen;

@@ -1,0 +1,94 @@
+import { useNavigation } from "@react-navigation/native";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import Package from "lucide-react-native/icons/package";
+import Truck from "lucide-react-native/icons/truck";
+import { StyleSheet } from "react-native";
+import Button from "../../Components/Button";
+import Card from "../../Components/Card";
+import Divider from "../../Components/Divider";
+import ItemIcon from "../../Components/ItemIcon";
+import ListRow from "../../Components/ListRow";
+import OptionSheet from "../../Components/sheets/OptionSheet";
+import { useSheet } from "../../Components/sheets/useSheet";
+import StatusStepper from "../../Components/StatusStepper";
+import Touchable from "../../Components/Touchable";
+import { useCalendar } from "../../Config/team";
+import { spacing } from "../../Config/tokens";
+import { useLocalMutation } from "../../Database/hooks";
+import { setShipState } from "../../Database/sales";
+import { formatDay } from "../../Domain/dateLabels";
+import { formatProductName } from "../../Domain/products";
+import { describeVenue } from "../../Domain/sales";
+import { SHIP_STATES } from "../../Domain/shipStates";
+import { formatNumber, joinDetails } from "../../Domain/text";
+
+const ICONS = { to_pack: ClipboardList, packed: Package, shipped: Truck };
+
+const STEPS = Object.entries(SHIP_STATES).map(([value, { label }]) => ({
+    value,
+    label,
+    icon: ICONS[value],
+}));
+
+/** The sold item and how far it is toward the buyer. */
+const SaleProgressCard = ({ sale }) => {
+    const navigation = useNavigation();
+    const calendar = useCalendar();
+    const stateSheet = useSheet();
+    const stateChange = useLocalMutation(setShipState);
+    const currentIndex = STEPS.findIndex(
+        ({ value }) => value === sale.shipState,
+    );
+    const nextStep = STEPS[currentIndex + 1];
+
+    const changeState = shipState =>
+        stateChange.mutate({ id: sale.id, shipState });
+
+    return (
+        <Card>
+            <ListRow
+                isMultiline
+                leading={<ItemIcon title={sale.title} />}
+                title={formatProductName(sale)}
+                subtitle={joinDetails(
+                    `${formatNumber(sale.quantity)} sold ${describeVenue(sale.platform)}`,
+                    formatDay(sale.soldAt, calendar),
+                )}
+                onPress={() =>
+                    navigation.navigate("ProductDetail", {
+                        inventoryItemId: sale.inventoryItemId,
+                    })
+                }
+            />
+            <Divider />
+            <Touchable
+                aria-label={`Shipping status: ${STEPS[currentIndex].label}`}
+                onPress={stateSheet.open}
+            >
+                <StatusStepper steps={STEPS} currentIndex={currentIndex} />
+            </Touchable>
+            {nextStep && (
+                <Button
+                    isCompact
+                    variant="tonal"
+                    label={`Mark ${nextStep.label.toLowerCase()}`}
+                    onPress={() => changeState(nextStep.value)}
+                    style={styles.button}
+                />
+            )}
+            <OptionSheet
+                {...stateSheet.props}
+                title="Shipping status"
+                options={STEPS}
+                value={sale.shipState}
+                onChange={changeState}
+            />
+        </Card>
+    );
+};
+
+export default SaleProgressCard;
+
+const styles = StyleSheet.create({
+    button: { marginHorizontal: spacing.row, marginBottom: spacing.row },
+});
