@@ -28,13 +28,14 @@ DOLLAR_CURRENCIES_BY_COUNTRY = {"ca": "CAD", "au": "AUD", "nz": "NZD", "mx": "MX
 CODE = r"(?-i:USD|CAD|AUD|NZD|GBP|EUR|JPY|CHF|SEK|DKK|NOK|PLN|MXN|HKD|SGD|INR|CNY)"
 SYMBOL = r"(?:\b(?-i:US ?|CA|CDN|C ?|AU ?|A|NZ|HK|MX))?\$|[£€¥￥₹]"
 NUMBER = r"(?<![\d.,])(?:\d{1,3}(?:[,.]\d{3}){1,2}|\d{1,8})(?:[.,]\d\d?)?(?![.,]?\d)"
+SPACED_NUMBER = r"\b\d{1,3} \d{3},\d\d"
 MINUS = r"[-−–]"
 # In "Title - $5.00" the dash is a separator. A minus sign touches the amount or starts the text.
 AMOUNT = compile_pattern(rf"""
     (?P<sign>^{MINUS} ?|(?<=: ){MINUS} |{MINUS}|^\((?=\S+\)$))?
     (?:(?P<prefix>\b{CODE} ?[$£€]?|{SYMBOL}) ?(?P<inner_sign>{MINUS})?(?P<number>{NUMBER})
     (?: ?(?P<code>{CODE})\b)?
-    |(?P<leading_number>{NUMBER}) ?(?P<suffix>{CODE}\b|€)(?! ?[$£€]?\d)
+    |(?P<leading_number>{SPACED_NUMBER}|{NUMBER}) ?(?P<suffix>{CODE}\b|€)(?! ?[$£€]?\d)
     |(?:^|(?<=: )|(?<=^{MINUS}))(?P<bare_number>\d{{1,3}}(?:,?\d{{3}})?\.\d\d)$)
 """)
 FREE = compile_pattern(r"free!?|included")
@@ -60,7 +61,7 @@ def read_amount(match: re.Match[str]) -> Amount:
 
 def parse_number(text: str) -> Decimal:
     """Read "1,234.50" and "1.234,50" alike: only a last group of under three digits is cents."""
-    *groups, last_group = re.split(r"[.,]", text)
+    *groups, last_group = re.split(r"[., ]", text)
     if groups and len(last_group) < 3:
         return Decimal(f"{''.join(groups)}.{last_group:0<2}")
     return Decimal(f"{''.join(groups)}{last_group}.00")

@@ -17,7 +17,7 @@ from flipcrate.parsing.text import compile_pattern
 
 MAX_ADDRESS_LINE_COUNT = 8
 DESTINATION_LABEL = compile_pattern(r"""
-    ^(?:.{0,40}\ )??(?:(?:shipping|delivery|ship[ -]to|recipient|mailing) address
+    ^(?:.{0,40}\ )??(?:(?:shipping|delivery|ship[ -]to|recipient) address
     |(?:ship(?:s|ped|ping)?|deliver(?:s|ed|ing|y)?|dispatched|be sent|sending|going|headed
     |on (?:its|the) way)[ -]to(?! (?-i:an?|the|your?)\b))\b[ :]*
     |^(?:to|destination|recipient|sent to)(?: ?: ?|$)
@@ -32,7 +32,10 @@ OTHER_LABEL = compile_pattern(r"""
     |^(?:payment|order|from|origin|seller|tracking|items?|qty|quantity|sku|subtotal)\b
     |\bmethod\b|[$£€©]
 """)
-NON_ADDRESS_LINE = compile_pattern(r"@|^\W*$|^(?:t|tel|phone)\b ?:|^\+?[\d ().-]{11,}$|^\d{10}$")
+NON_ADDRESS_LINE = compile_pattern(r"""
+    @|^\W*$|^(?:t|tel|phone) ?:|^\+?[\d ().-]{11,}$|^\d{10}$
+    |\b(?:estimated|expected|arriv\w+|days|delivery|shipping)\b
+""")
 STATE_LINE = compile_pattern(STATE)
 # "Lena - BOERNE, TX"
 NAME_AND_CITY = re.compile(rf"(?m)^[^\d\n]{{1,40}} [-–] ([A-Z][A-Za-z .'-]{{1,30}}, {STATE_CODE})$")
@@ -59,12 +62,8 @@ def read_labelled_addresses(texts: list[str], label: re.Pattern[str]) -> Iterato
 
 
 def read_address(texts: Sequence[str]) -> ParsedAddress | None:
-    address_lines = [
-        DESTINATION_LABEL.sub("", text).strip(" ,")
-        for text in texts[: count_address_lines(texts)]
-        if not NON_ADDRESS_LINE.search(text)
-    ]
-    text = ", ".join(filter(None, address_lines))
+    values = [DESTINATION_LABEL.sub("", text) for text in texts[: count_address_lines(texts)]]
+    text = ", ".join(value.strip(" ,") for value in values if not NON_ADDRESS_LINE.search(value))
     street_start = STREET_START.search(text)
     return parse_address(text[street_start.start() if street_start else 0 :]) if text else None
 

@@ -23,12 +23,13 @@ from flipcrate.parsing.regions import get_time_zone
 from flipcrate.parsing.results import EmailKind, ParsedEmail, ParsedHeaders, TrackingStatus
 from flipcrate.parsing.retailers import identify_retailer, is_non_store
 from flipcrate.parsing.schema_org import Markup, interpret_markup
+from flipcrate.parsing.sections import remove_remaining_items
 from flipcrate.parsing.shipments import find_shipments
 from flipcrate.parsing.topics import Topic
 
 # A carrier reports these from the destination's town.
 LOCAL_STATUSES = (TrackingStatus.OUT_FOR_DELIVERY, TrackingStatus.DELIVERED)
-# A carrier picks a parcel up from its shipper, and holds one that it could not deliver.
+# A carrier picks a parcel up from its shipper, and cancels a shipment rather than an order.
 CARRIER_TOPICS = {Topic.PICKED_UP: Topic.SHIPPED, Topic.CANCELED: Topic.DELIVERY_PROBLEM}
 
 
@@ -56,7 +57,7 @@ def interpret_layout(
         email = replace(email, is_store_pickup=topic.is_pickup or is_pickup_order(email, layout))
     sent_at = headers.sent_at or received_at
     if topic.status:
-        email = add_shipments(email, layout, markup, carrier)
+        email = add_shipments(email, layout, markup, topic.status)
         description = announcement.sentence if announcement else headers.subject
         email = add_event(email, layout, topic.status, description, sent_at)
     if topic.kind in (EmailKind.ORDER, EmailKind.SHIPPING):
@@ -95,11 +96,15 @@ def add_orders(email: ParsedEmail, layout: Layout, markup: Markup, is_partial: b
     return replace(email, retailer=retailer.name, orders=extract_orders(layout, mentions, context))
 
 
-def add_shipments(email: ParsedEmail, layout: Layout, markup: Markup, carrier: str) -> ParsedEmail:
+def add_shipments(
+    email: ParsedEmail, layout: Layout, markup: Markup, status: TrackingStatus
+) -> ParsedEmail:
+    # An order's other packages have shipped too, but are not delivered because this one is.
+    is_shipping_notice = status in (TrackingStatus.PENDING, TrackingStatus.IN_TRANSIT)
     printed_shipments = find_shipments(
         email.headers.subject,
-        layout,
-        sender_carrier=carrier,
+        layout if is_shipping_notice else remove_remaining_items(layout),
+        sender_carrier=get_carrier_by_domain(email.headers.sender),
         order_numbers=[order.order_number for order in email.orders],
     )
     shipments = {each.tracking_number: each for each in (*printed_shipments, *markup.shipments)}
@@ -129,9 +134,8 @@ def add_eta(
 ) -> ParsedEmail:
     local_sent_at = convert_to_local_time(sent_at, email)
     today = local_sent_at.date() if local_sent_at else find_first_date(layout.text)
-    return replace(
-        email, eta=markup.eta or find_eta(f"{layout.text}\n\n{email.headers.subject}", today)
-    )
+    printed_eta = find_eta(layout.text, today) or find_eta(email.headers.subject, today)
+    return replace(email, eta=markup.eta or printed_eta)
 
 
 def convert_to_local_time(sent_at: datetime | None, email: ParsedEmail) -> datetime | None:

@@ -81,7 +81,7 @@ def remove_other_amounts(run: list[Token]) -> list[Token]:
         label = kept_tokens[-1] if kept_tokens else None
         if not token.amount or not label:
             kept_tokens.append(token)
-        elif labels_other_amount(label):
+        elif labels_other_amount(label, token):
             kept_tokens.pop()
         elif not token.amount.is_negative:
             kept_tokens.append(token)
@@ -90,9 +90,16 @@ def remove_other_amounts(run: list[Token]) -> list[Token]:
     return kept_tokens
 
 
-def labels_other_amount(token: Token) -> bool:
-    is_charge = token.type is TokenType.NOTE and classify_label(token) not in PRICE_CHARGES
-    return is_charge or bool(OTHER_PRICE_LABEL.fullmatch(token.text))
+def labels_other_amount(label: Token, amount: Token) -> bool:
+    if OTHER_PRICE_LABEL.fullmatch(label.text):
+        return True
+    # "Free shipping" below a title labels nothing, even though the item's price comes next.
+    is_paired = (
+        label.line is amount.line
+        or label.text.endswith(":")
+        or amount.line.shared_depth > label.line.shared_depth
+    )
+    return is_paired and label.type is TokenType.NOTE and classify_label(label) not in PRICE_CHARGES
 
 
 def move_leading_quantities(run: list[Token]) -> list[Token]:
@@ -109,7 +116,8 @@ def move_leading_quantities(run: list[Token]) -> list[Token]:
 def split_blocks(run: list[Token], section: Section) -> list[Block]:
     blocks = [Block(section)]
     for index, token in enumerate(run):
-        if blocks[-1].details and (token.type is TokenType.NAME or starts_row(run, index)):
+        is_new_name = token.type is TokenType.NAME and not is_subtitle(blocks[-1], run, index)
+        if blocks[-1].details and (is_new_name or starts_row(run, index)):
             blocks.append(Block(section))
         block = blocks[-1]
         (block.details if block.details or is_detail(token) else block.head).append(token)
@@ -118,6 +126,16 @@ def split_blocks(run: list[Token], section: Section) -> list[Block]:
         for block in blocks
         if block.details and any(token.type is TokenType.NAME for token in block.head)
     ]
+
+
+def is_subtitle(block: Block, run: list[Token], index: int) -> bool:
+    """Return whether run[index] is a whole line nested below a line such as "Title x 2"."""
+    if not block.head or [token.type for token in block.details] != [TokenType.QUANTITY]:
+        return False
+    title_line, line = block.head[-1].line, run[index].line
+    is_whole_line = all(token.line is not line for token in run[index + 1 : index + 2])
+    is_nested = line.shared_depth > title_line.shared_depth
+    return block.details[0].line is title_line and is_whole_line and is_nested
 
 
 def starts_row(run: list[Token], index: int) -> bool:

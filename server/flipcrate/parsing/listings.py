@@ -58,8 +58,7 @@ def read_listing(block: Block) -> Listing:
         sku=read_sku(block),
         quantity=quantity,
         prices=prices,
-        unit_price=find_unit_price(prices, quantity)
-        or find_labelled_unit_price([block.head[-1], *block.details]),
+        unit_price=find_unit_price(prices, quantity) or find_labelled_unit_price(block),
         section=block.section,
         has_properties=bool(block.list_detail_types() & property_types),
         has_image=block.head[title_index].line.matches_image,
@@ -81,8 +80,8 @@ def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -
     if block.head[title_index].line.is_next_cell:
         cells = block.head[:title_index][-2:] + cells
     numbers = [int(Decimal(token.text)) for token in cells if token.type is TokenType.NUMBER]
-    # Of "Size | Qty" or "Ordered | Shipped", the last column counts, unless the prices prove one.
     decimal_numbers = [int(Decimal(each.text)) for each in cells if DECIMAL_COUNT.match(each.text)]
+    # Of "Size | Qty" or "Ordered | Shipped", the last column counts, unless the prices prove one.
     proven_numbers = [each for each in decimal_numbers + numbers if find_unit_price(prices, each)]
     return next(reversed(proven_numbers or numbers), None)
 
@@ -103,7 +102,8 @@ def find_unit_price(prices: tuple[Decimal, ...], quantity: int | None) -> Decima
     )
 
 
-def find_labelled_unit_price(tokens: list[Token]) -> Decimal | None:
+def find_labelled_unit_price(block: Block) -> Decimal | None:
+    tokens = [block.head[-1], *block.details]
     texts = ["", *(token.text for token in tokens), ""]
     for token, previous_text, next_text in zip(tokens, texts, texts[2:], strict=False):
         if token.amount and (

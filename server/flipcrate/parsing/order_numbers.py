@@ -16,7 +16,8 @@ NUMERAL = r"\d+(?-i:s|st|nd|rd|th)"
 # Has a digit, and is not the start of an amount, a time or a truncated number.
 NUMBER = rf"""
     (?!(?:{DATE_OR_PHONE}|{NUMERAL})(?![\w-]))(?=[a-z_-]{{0,20}}\d)
-    (?P<number>[a-z0-9][a-z0-9_-]{{1,38}}[a-z0-9])(?![\w%-]|[/.,:]\d|\.\.\.|…)
+    (?P<number>\d{{3,4}}(?: \d{{3,4}}){{2,4}}|[a-z0-9][a-z0-9_-]{{1,38}}[a-z0-9])
+    (?![\w%-]|[/.,:]\d|\.\.\.|…)
 """
 NUMBER_WORD = r"(?:number|num\b|nr\b|no\b|n[°º]|id\b|ref(?:erence)?(?: number)?|code|#)"
 SEPARATOR = r"(?: is)?[\s:#.(\[-]{0,6}"

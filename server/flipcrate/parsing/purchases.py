@@ -18,6 +18,10 @@ SERVICE_WORDING = compile_pattern(r"""
     |billing (?:period|cycle)|next (?:billing|payment) date|(?:monthly|annual) (?:plan|subscription)
     |(?:trip|base) fare|check-in|boarding pass|general admission|your tickets)\b|^tip$
 """)
+# A marketplace words its subjects alike for buyer and seller.
+SELLER_WORDING = compile_pattern(r"""
+    \b(?:congrat\w+ on (?:your|the) (?:\w+ )?sale|your buyer\b(?! protection)|your earnings)
+""")
 PICKUP_WORDING = compile_pattern(r"""
     (?m)^(?:store |curbside |order )?pick ?up (?:location|person|details|store|address|instructions)
     |^pick(?:ing)? ?(?:it )?up (?:at|from)\b
@@ -26,6 +30,8 @@ PICKUP_WORDING = compile_pattern(r"""
 
 def is_purchase(email: ParsedEmail, layout: Layout, *, is_announced: bool) -> bool:
     """`is_announced` is False if no wording names a kind, so that `order` is only assumed."""
+    if SELLER_WORDING.search(layout.text):
+        return False
     if email.shipments:
         return True
     if not email.orders or not is_from_store(email, layout):

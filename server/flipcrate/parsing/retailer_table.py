@@ -16,8 +16,9 @@ class Retailer:
     prints_unit_prices: bool = False
 
 
-AMAZON_SUFFIXES = ("com", "ca", "com.mx", "co.uk", "de", "es", "fr", "it", "co.jp", "com.au")
-AMAZON_DOMAINS = tuple(f"amazon.{suffix}" for suffix in AMAZON_SUFFIXES)
+# The domain endings of a store's national sites.
+STOREFRONT_SUFFIXES = ("com", "ca", "com.mx", "co.uk", "de", "es", "fr", "it", "co.jp", "com.au")
+AMAZON_DOMAINS = tuple(f"amazon.{suffix}" for suffix in STOREFRONT_SUFFIXES)
 
 RETAILERS = (
     Retailer("Academy Sports + Outdoors", ("academy.com",)),

@@ -8,6 +8,7 @@ from flipcrate.parsing.retailer_table import (
     PERSONAL_DOMAINS,
     PLATFORM_DOMAINS,
     RETAILERS,
+    STOREFRONT_SUFFIXES,
     Retailer,
 )
 from flipcrate.parsing.senders import get_registered_domain
@@ -50,9 +51,14 @@ def identify_retailer(headers: ParsedHeaders) -> Retailer:
     display_name = SENDER_ROLE.sub("", headers.sender_name[:MAX_NAME_LENGTH]).strip(" -|:,®™")
     if domain in PLATFORM_DOMAINS or not domain:
         name = name_store_on_platform(headers, display_name, domain)
-    else:
-        name = name_store_by_domain(display_name, domain)
-    return RETAILERS_BY_NAME.get(make_comparison_key(name), Retailer(name))
+        return RETAILERS_BY_NAME.get(make_comparison_key(name), Retailer(name))
+    name = name_store_by_domain(display_name, domain)
+    key = make_comparison_key(name)
+    if key not in RETAILERS_BY_NAME:
+        return Retailer(name)
+    # Any sender can call itself Target, and must not reach Target's orders by doing so.
+    is_national_site = domain.removeprefix(f"{key}.") in STOREFRONT_SUFFIXES
+    return RETAILERS_BY_NAME[key] if is_national_site else Retailer(domain)
 
 
 def name_store_by_domain(display_name: str, domain: str) -> str:
@@ -63,9 +69,6 @@ def name_store_by_domain(display_name: str, domain: str) -> str:
         phrase = " ".join(words[start:end])
         if make_comparison_key(phrase) == make_comparison_key(domain_label):
             return phrase
-    # Any sender can call itself Target, and must not reach Target's orders by doing so.
-    if make_comparison_key(display_name) in RETAILERS_BY_NAME:
-        return domain
     return display_name or domain_label.replace("-", " ").title()
 
 

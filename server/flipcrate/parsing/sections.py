@@ -2,6 +2,7 @@
 
 from enum import Enum, auto
 
+from flipcrate.parsing.layout import Layout
 from flipcrate.parsing.text import compile_pattern
 
 MAX_HEADING_LENGTH = 90
@@ -62,3 +63,11 @@ def match_heading(text: str) -> Section | None:
         return None
     sections = (section for section, pattern in HEADING_PATTERNS.items() if pattern.search(text))
     return next(sections, None)
+
+
+def remove_remaining_items(layout: Layout) -> Layout:
+    """Return the part of `layout` above a heading such as "Other items in your order"."""
+    for index, line in enumerate(layout.lines):
+        if match_heading(line.text) is Section.REMAINING:
+            return Layout(lines=layout.lines[:index])
+    return layout

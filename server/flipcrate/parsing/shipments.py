@@ -20,7 +20,8 @@ COMPACT_NUMBER = r"(?=(?:[a-z]{0,12}\d){4})[a-z0-9]{8,34}\b"
 SPACED_NUMBER = r"\d{4}(?: \d{4}){2,7}(?: \d\d)?\b|1Z(?: ?[a-z0-9]){16}\b"
 NUMBER = compile_pattern(rf"\b(?:{SPACED_NUMBER}|{COMPACT_NUMBER})")
 LABELLED_NUMBERS = compile_pattern(rf"""
-    (?<!return )\b(?:tracking|waybill|consignment|(?:parcel|article)(?= (?:number|no|id)\b))
+    (?<!return )\b(?:tracking|track (?:your |my )?(?:package|parcel|shipment)(?=:)
+    |waybill|consignment|(?:parcel|article)(?= (?:number|no|id)\b))
     (?: ?(?:numbers?|no\b|id\b|code|info(?:rmation)?|reference|\#|\(s\)|is\b|are\b)){{0,3}}
     [\s:#.-]{{1,5}}(?:\(?(?:ups|usps|fedex|dhl)\)?[\s:#-]{{1,3}})?
     (?P<numbers>{NUMBER.pattern}(?:(?:, ?|\s| and ){NUMBER.pattern}){{0,20}})

@@ -97,15 +97,17 @@ def group_tables(rows: list[Row], tokens: Sequence[Token]) -> list[list[Row]]:
     for row in rows:
         if tables and continues_table(tables[-1], row, tokens):
             tables[-1].append(row)
-        elif starts_table(row, tokens[row.label_index]):
+        elif starts_table(row, tokens):
             tables.append([row])
     return tables
 
 
-def starts_table(row: Row, label: Token) -> bool:
-    """Outside a table, "Nintendo Gift Card" and "Shipping Boxes" are products."""
+def starts_table(row: Row, tokens: Sequence[Token]) -> bool:
+    label, amount = tokens[row.label_index], tokens[row.amount_index]
+    # Outside a table, "Nintendo Gift Card" is a product, and "Free delivery" a remark below one.
+    is_label = label.type is TokenType.NOTE and label.line.shared_depth <= amount.line.shared_depth
     is_certain = row.charge in (Charge.SUBTOTAL, *TOTAL_CHARGES) or row.amount.is_negative
-    return row.charge is not Charge.UNKNOWN and (is_certain or label.type is TokenType.NOTE)
+    return row.charge is not Charge.UNKNOWN and (is_certain or is_label)
 
 
 def continues_table(table: list[Row], row: Row, tokens: Sequence[Token]) -> bool:
@@ -146,11 +148,13 @@ def summarize_table(table: list[Row], total_row: Row | None) -> Summary:
         gift_card=deducted_gift_card or sum_rows(table, Charge.GIFT_CARD),
         total=total_row.amount.value if total_row else None,
         currency=total_row.amount.currency if total_row else None,
-        token_indexes=range(table[0].label_index, table[-1].amount_index + 1)
-        if table
-        else range(0),
+        token_indexes=get_token_indexes(table),
     )
     return restore_gift_card(summary) if deducted_gift_card else summary
+
+
+def get_token_indexes(table: list[Row]) -> range:
+    return range(table[0].label_index, table[-1].amount_index + 1) if table else range(0)
 
 
 def restore_gift_card(summary: Summary) -> Summary:

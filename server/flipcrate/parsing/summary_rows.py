@@ -52,8 +52,8 @@ CHARGE_LABELS = {
         |^gesamt(?:summe|betrag)?$
     """,
     Charge.PAYMENT: r"""
-        ^(?:(?:total|amount) )+(?:paid|charge[ds]?|billed|due|payment)\b|^you paid$
-        |^payment (?:total|amount)$|^balance due$
+        ^(?:(?:total|amount) )+(?:paid|charge[ds]?|billed|due|payment)\b|^you pa(?:y|id)$
+        |^payment (?:total|amount)$|^balance due$|^paid\b
     """,
     Charge.DISCOUNT: r"discount|saving|coupon|promo|voucher|reward|\bapplied\b",
     Charge.TAX: r"\b(?:tax|taxes|vat|[ghpq]st|duty|duties)\b",

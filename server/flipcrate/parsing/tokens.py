@@ -69,10 +69,12 @@ QUANTITY = compile_pattern(rf"""
     |(?<![\w.,$£€])(\d{{1,3}}) ?(?=[x×@] ?\(?[$£€])
 """)
 LEADING_QUANTITY = compile_pattern(r"(\d{1,3})(?: ?[x×]| of:?) (?=[^\d$£€])")
+# Most lines have no digit, which is far cheaper to test than the patterns that need one.
 DIGIT = re.compile(r"\d")
 SMALL_NUMBER = re.compile(r"(\d{1,3})(?:\.0)?")
 # A title's own label, or the parentheses of an adjacent amount.
 TITLE_AFFIX = compile_pattern(r"^(?:(?:item|product)(?: name| title)?|description): |^\)|\($")
+SAVINGS_SUFFIX = compile_pattern(r" (?:off|(?:\w+ )?(?:savings?|discount|value))\b")
 SEPARATORS = " /|;,-–—=•·"
 
 Piece = tuple[TokenType, str, Amount | None]
@@ -114,9 +116,7 @@ def split_line(line: Line) -> Iterator[Piece]:
         yield TokenType.NUMBER, text, None
     elif line.matches_image and not is_template_text(text):
         yield TokenType.NAME, text, None
-    elif not DIGIT.search(text):
-        yield from [(TokenType.NOTE, text, None)] if is_sentence(text) else split_fields(text)
-    elif match := QUANTITY.search(text) or (not line.is_link and LEADING_QUANTITY.match(text)):
+    elif match := find_quantity_match(line):
         pieces = [*split_amounts(text[: match.start()]), *split_amounts(text[match.end() :])]
         # The title comes first and the quantity last, wherever the line prints them.
         yield from sorted(pieces, key=lambda piece: piece[0] is not TokenType.NAME)
@@ -127,20 +127,38 @@ def split_line(line: Line) -> Iterator[Piece]:
         yield from split_amounts(text)
 
 
+def find_quantity_match(line: Line) -> re.Match[str] | None:
+    if not DIGIT.search(line.text):
+        return None
+    # A link holds only the title, so the "10 x" of a linked "10 x Card Sleeves" is part of it.
+    leading_match = None if line.is_link else LEADING_QUANTITY.match(line.text)
+    return QUANTITY.search(line.text) or leading_match
+
+
+def list_amount_matches(text: str) -> list[re.Match[str]]:
+    return list(AMOUNT.finditer(text)) if DIGIT.search(text) else []
+
+
 def ends_with_amount(text: str) -> bool:
-    return any(match.end() == len(text) for match in AMOUNT.finditer(text))
+    return any(match.end() == len(text) for match in list_amount_matches(text))
 
 
 def split_amounts(text: str) -> Iterator[Piece]:
     offset = 0
-    for match in AMOUNT.finditer(text):
-        # "eShop $50 Gift Card" is one title.
-        has_cents = re.search(r"[.,]\d", match[0])
-        if has_cents or (match.end() == len(text) and not can_be_title(text[: match.start()])):
+    for match in list_amount_matches(text):
+        if is_separate_amount(text, match):
             yield from split_fields(text[offset : match.start()])
             yield TokenType.AMOUNT, match[0], read_amount(match)
             offset = match.end()
     yield from split_fields(text[offset:])
+
+
+def is_separate_amount(text: str, match: re.Match[str]) -> bool:
+    """The amounts of "eShop $50 Gift Card" and "Includes $4.00 savings" are part of the text."""
+    has_cents = re.search(r"[.,]\d", match[0])
+    if has_cents:
+        return not SAVINGS_SUFFIX.match(text, match.end())
+    return match.end() == len(text) and not can_be_title(text[: match.start()])
 
 
 def split_fields(text: str) -> Iterator[Piece]:

@@ -50,7 +50,7 @@ TOPIC_PHRASES = {
         |cancell?ation (?:notice|notification|confirm|of\b|request)
         |{UNABLE} (?:fulfill?|complete|process) (?:(?!payment)\w+ ){{0,3}}order
         |removed (?:\w+ ){{0,2}}from your order
-        |(?:items?|products?)\b.{{0,30}} (?:no longer available|out of stock)
+        |(?:items?|products?)\b.{{0,30}} (?:no longer available|(?<!temporarily )out of stock)
         |storniert|annulée|cancelado|annullato
     """,
     Topic.REFUNDED: r"""
@@ -105,12 +105,12 @@ TOPIC_PATTERNS = {
 # These announce nothing, as in "We'll write when your order has shipped."
 QUESTION = r"^.*\?$"
 CONDITION = r"\b(?:if|once|when|until|unless|as soon as|in case|after (?:it|your|the|an))\b.*"
-PROMISE = r"(?:\bwill|'ll) (?!(?:arrive|be delivered) today).*"
+PROMISE = r"(?:\b(?:refund )?will|'ll) (?!(?:arrive|be delivered) today).*"
 POSSIBILITY = r"""
-    \b(?:may|might|can(?:not|'t)?|could(?! not)|should|would|(?<!able )(?<!ready )to|must)
-    (?: \w+){0,2}? (?:be|get|receive)\b(?! delivered today).*
+    \b(?:may|might|can(?:not|'t)?|could(?! not)|should|would|(?<!able )to|must)
+    (?: \w+){0,2}? (?:be|get|receive)\b(?! delivered today| picked up| collected).*
 """
-POLICY = r"\b(?<!your )(?:orders|packages) (?:\w+ ){0,4}are\b.*"
+POLICY = r"\b(?:\w+ed )?(?<!your )orders (?:\w+ ){0,4}are\b.*"
 NOT_YET = r"(?:\bnot|n't)(?: yet| been){0,2} (?:shipped|dispatched)\b"
 HYPOTHETICAL_CLAUSE = compile_pattern(
     "|".join((QUESTION, CONDITION, PROMISE, POSSIBILITY, POLICY, NOT_YET))

@@ -1,0 +1,145 @@
+import pytest
+
+from tests.parsing.messages import describe_items, parse_order
+
+
+@pytest.mark.parametrize(("subtotal", "expected_price"), [("80.00", "40.00"), ("40.00", "20.00")])
+def test_subtotal_tells_unit_price_from_line_total(subtotal, expected_price):
+    order = parse_order(f"Desk Lamp | Qty: 2 | $40.00\nSubtotal | ${subtotal}\nTotal | ${subtotal}")
+
+    assert describe_items(order.items) == [("Desk Lamp", 2, expected_price)]
+    assert not order.needs_review
+
+
+def test_lines_that_disagree_with_subtotal_keep_only_certain_prices():
+    order = parse_order("""
+        Desk Lamp | Qty: 2 | $40.00
+        Oak Tray | Qty: 1 | $15.00
+        Subtotal | $70.00
+        Total | $70.00
+    """)
+
+    assert describe_items(order.items) == [("Desk Lamp", 2, None), ("Oak Tray", 1, "15.00")]
+    assert order.needs_review
+
+
+def test_order_without_lines_needs_review():
+    assert parse_order("Order total | $70.00").needs_review
+
+
+def test_total_with_unprinted_tax_confirms_unit_price():
+    order = parse_order("Desk Lamp | Quantity: 2 | $20.00\nTotal | $43.20")
+
+    assert describe_items(order.items) == [("Desk Lamp", 2, "20.00")]
+
+
+@pytest.mark.parametrize(
+    "price",
+    [
+        "<s>$30.00</s> $19.99",
+        "$30.00 $19.99",
+        "$19.99<br>Reg $30.00<br>Save $10.01",
+        "<sup>$</sup>19<sup>99</sup>",
+        "USD 19.99",
+        "19,99 €",
+    ],
+)
+def test_price_formats(price):
+    order = parse_order(f"Desk Lamp | Qty: 1 | {price}\nSubtotal | $19.99\nTotal | $19.99")
+
+    assert describe_items(order.items) == [("Desk Lamp", 1, "19.99")]
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Total War: Warhammer III",
+        "Nintendo eShop $50 Gift Card",
+        "Shipping Boxes 12 x 12",
+        "King Size Sheets",
+        "Thank You for Smoking (Blu-ray)",
+        "990v6",
+    ],
+)
+def test_title_that_resembles_template_text(title):
+    order = parse_order(f"{title} | Qty: 1 | $9.00\nSubtotal | $9.00\nTotal | $9.00")
+
+    assert describe_items(order.items) == [(title, 1, "9.00")]
+
+
+@pytest.mark.parametrize("remark", ["Free shipping", "Delivery by Mar 5", "Includes $4.00 savings"])
+def test_remark_before_the_price_is_no_charge(remark):
+    order = parse_order(f"Desk Lamp<br>Qty: 2<br>{remark} | $40.00\nTotal | $40.00")
+
+    assert describe_items(order.items) == [("Desk Lamp", 2, "20.00")]
+
+
+def test_arithmetic_discards_recommendation_without_heading():
+    order = parse_order("Desk Lamp | $20.00\nOak Tray | $15.00\nSubtotal | $20.00\nTotal | $20.00")
+
+    assert describe_items(order.items) == [("Desk Lamp", 1, "20.00")]
+
+
+def test_repeated_title_keeps_each_variant_and_sku():
+    order = parse_order("""
+        Trail Runner<br>SKU: TR-9<br>Color: Moss<br>Size: 9 | Qty: 1 | $50.00
+        Trail Runner<br>SKU: TR-10<br>Color: Moss<br>Size: 10 | Qty: 1 | $50.00
+    """)
+
+    assert [(item.variant, item.sku) for item in order.items] == [
+        ("Moss / 9", "TR-9"),
+        ("Moss / 10", "TR-10"),
+    ]
+
+
+@pytest.mark.parametrize("price_cell", [" | $100.00", ""])
+@pytest.mark.parametrize("variant", ["9", "Moss / 10.5", "Sea Glass"])
+def test_unlabelled_variant_is_read_with_or_without_prices(variant, price_cell):
+    row = f"<table><tr><td><b>Trail Runner × 2</b><br>{variant}{price_cell}</td></tr></table>"
+
+    order = parse_order(f"{row}\n{row}")
+
+    assert [(item.title, item.variant) for item in order.items] == [("Trail Runner", variant)] * 2
+
+
+def test_image_completes_truncated_title():
+    order = parse_order('<img alt="Walnut Desk Lamp with Dimmer"> | Walnut Desk La...<br>Qty: 1')
+
+    assert order.items[0].title == "Walnut Desk Lamp with Dimmer"
+
+
+def test_free_gift_costs_nothing():
+    order = parse_order("Desk Lamp | Qty: 1 | $20.00\nTote Bag | Qty: 1 | Free\nTotal | $20.00")
+
+    assert [item.unit_price for item in order.items] == [20, 0]
+
+
+def test_shipping_email_separates_shipped_canceled_and_remaining_lines():
+    rows = """
+        Desk Lamp | Qty: 1
+        Canceled items
+        Oak Tray | Qty: 2
+        Other items in your order
+        Wool Rug | Qty: 3
+    """
+
+    order = parse_order(rows, subject="Your order has shipped")
+
+    assert describe_items(order.items) == [("Desk Lamp", 1, None)]
+    assert describe_items(order.canceled_items) == [("Oak Tray", 2, None)]
+
+
+@pytest.mark.parametrize("row", ["Canceled<br>Oak Tray | Qty: 2", "Oak Tray | Qty: 2 | Canceled"])
+def test_canceled_status_marks_the_item_in_its_row(row):
+    rows = f"Desk Lamp | Qty: 1\n{row}\nWool Rug | Qty: 3"
+
+    order = parse_order(rows, subject="An item was canceled")
+
+    assert describe_items(order.items) == [("Oak Tray", 2, None)]
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected"), [("An item was canceled", True), ("Your order was canceled", False)]
+)
+def test_cancellation_without_lines_needs_review_only_if_partial(subject, expected):
+    assert parse_order("We are sorry.", subject=subject).needs_review is expected
