@@ -1,12 +1,14 @@
 import { MANAGER_ROLES } from "../Domain/roles";
 import { alertRoutes } from "../Screens/alerts/routes";
 import { inboxRoutes } from "../Screens/inboxes/routes";
+import { inventoryRoutes } from "../Screens/inventory/routes";
 import { onboardingRoutes } from "../Screens/onboarding/routes";
 import { packageRoutes } from "../Screens/packages/routes";
 import { placeRoutes } from "../Screens/places/routes";
 import { planRoutes } from "../Screens/plan/routes";
 import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
 import { scannerRoutes } from "../Screens/scanner/routes";
+import { saleRoutes } from "../Screens/sales/routes";
 import { settingsRoutes } from "../Screens/settings/routes";
 import { teamRoutes } from "../Screens/team/routes";
 import { dashboardRoutes } from "../Screens/dashboard/routes";
@@ -19,10 +21,12 @@ import { dropRoutes } from "../Screens/drops/routes";
 const routes = [
     ...dashboardRoutes,
     ...inboxRoutes,
+    ...inventoryRoutes,
     ...onboardingRoutes,
     ...placeRoutes,
     ...planRoutes,
     ...rejectedEditRoutes,
+    ...saleRoutes,
     ...settingsRoutes,
     ...teamRoutes,
     ...orderRoutes,
