@@ -7,6 +7,7 @@ from uuid import UUID
 from django.conf import settings
 from django.core.mail import send_mail
 from django.utils import timezone
+from rest_framework.exceptions import NotFound
 
 from flipcrate.accounts.models import User
 from flipcrate.api.errors import NotAllowedError, RateLimitError, RequestError, UnavailableError
@@ -57,7 +58,7 @@ def accept_invitation(*, user: User, member_id: UUID) -> None:
 def get_invitation(*, user: User, member_id: UUID) -> Member:
     invitation = list_invitations(email=user.email).filter(id=member_id).first()
     if invitation is None:
-        raise RequestError("This invite is no longer open.", code="not_found")
+        raise NotFound("This invite is no longer open.")
     return invitation
 
 
