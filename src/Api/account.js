@@ -1,6 +1,5 @@
 /** @import { User } from "./schema" */
 import { endpoints } from "./endpoints";
-import { fetchCurrentUser } from "./session";
 
 /** @returns {Promise<User>} */
 export async function renameUser(apiClient, { displayName }) {
@@ -26,6 +25,5 @@ export async function acceptInvitation(apiClient, id) {
  * @returns {Promise<User>}
  */
 export async function endMembership(apiClient, id) {
-    await apiClient.delete(endpoints.membership(id));
-    return fetchCurrentUser(apiClient);
+    return (await apiClient.delete(endpoints.membership(id))).data;
 }

@@ -93,11 +93,11 @@ class OwnTeamView(UserView):
 
 
 class MembershipView(UserView):
-    @extend_schema(responses={204: None})
+    @extend_schema(responses={200: UserSerializer})
     def delete(self, request: UserRequest, member_id: UUID) -> Response:
         """Leave a team, or decline its invitation."""
         leave_team(user=request.user, member_id=member_id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(UserSerializer(request.user).data)
 
 
 class AcceptInvitationView(UserView):

@@ -4,6 +4,8 @@ import ScreenLayout from "../../Components/layout/ScreenLayout";
 import { useSyncSummary } from "../../Components/layout/SyncBanner";
 import LegalLinks from "../../Components/LegalLinks";
 import UserSummary from "../../Components/UserSummary";
+import AlertSettingsSection from "../alerts/AlertSettingsSection";
+import NotificationsOffBanner from "../alerts/NotificationsOffBanner";
 import AccountSection from "./AccountSection";
 import PhoneSection from "./PhoneSection";
 import TeamSection from "./TeamSection";
@@ -13,7 +15,9 @@ const SettingsScreen = () => {
     return (
         <ScreenLayout isTopLevel title="Settings" header={<UserSummary />}>
             <ScreenBody>
+                <NotificationsOffBanner />
                 <PhoneSection />
+                <AlertSettingsSection />
                 <TeamSection />
                 <AccountSection />
                 <AppText variant="caption" color="textSecondary" align="center">

@@ -1,21 +1,21 @@
+import { useMutation } from "@tanstack/react-query";
 import Pause from "lucide-react-native/icons/pause";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import { useApiMutation } from "../../Api/hooks";
-import { fetchCurrentUser } from "../../Api/session";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
+import { useServices } from "../../Config/services";
 import { useTeam } from "../../Config/team";
 import { formatCount } from "../../Domain/text";
-import { useSessionStore } from "../../stores/sessionStore";
-import { useSyncStore } from "../../stores/syncStore";
+import { useIsOffline, useSyncStore } from "../../stores/syncStore";
 import { useSyncTriggers } from "../../Sync/useSyncTriggers";
 import NoAccessLayout from "./NoAccessLayout";
 
 const NoSeatScreen = () => {
     const team = useTeam();
     const queuedCount = useSyncStore(state => state.queuedCount);
-    const updateUser = useSessionStore(state => state.updateUser);
-    const refresh = useApiMutation(fetchCurrentUser, { onSuccess: updateUser });
+    const isOffline = useIsOffline();
+    const { syncEngine } = useServices();
+    const sync = useMutation({ mutationFn: syncEngine.synchronize });
     // The first sync that succeeds restores the membership, which closes this screen.
     useSyncTriggers();
 
@@ -33,9 +33,9 @@ const NoSeatScreen = () => {
             )}
             <Button
                 icon={RefreshCw}
-                label="Check again"
-                isLoading={refresh.isPending}
-                onPress={refresh.mutate}
+                label={isOffline ? "Needs connection" : "Check again"}
+                isLoading={sync.isPending}
+                onPress={sync.mutate}
             />
         </NoAccessLayout>
     );
