@@ -5,27 +5,27 @@ from datetime import datetime
 
 from flipcrate.parsing.addresses import parse_address
 from flipcrate.parsing.amounts import get_dollar_currency
+from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.carriers import get_carrier_by_domain
-from flipcrate.parsing.classification import Announcement, find_announcement
-from flipcrate.parsing.dates import find_first_date
-from flipcrate.parsing.destinations import find_destination
-from flipcrate.parsing.etas import find_eta
-from flipcrate.parsing.events import extract_event
-from flipcrate.parsing.layout import Layout
+from flipcrate.parsing.kinds.classification import Announcement, find_announcement
+from flipcrate.parsing.kinds.purchases import is_pickup_order, is_purchase
+from flipcrate.parsing.kinds.topics import Topic
 from flipcrate.parsing.order_numbers import (
     OrderMention,
     find_order_mentions,
     normalize_order_number,
 )
-from flipcrate.parsing.orders import OrderContext, extract_orders
-from flipcrate.parsing.purchases import is_pickup_order, is_purchase
+from flipcrate.parsing.receipt.orders import OrderContext, extract_orders
+from flipcrate.parsing.receipt.sections import remove_remaining_items
 from flipcrate.parsing.regions import get_time_zone
 from flipcrate.parsing.results import EmailKind, ParsedEmail, ParsedHeaders, TrackingStatus
 from flipcrate.parsing.retailers import identify_retailer, is_non_store
 from flipcrate.parsing.schema_org import Markup, interpret_markup
-from flipcrate.parsing.sections import remove_remaining_items
-from flipcrate.parsing.shipments import find_shipments
-from flipcrate.parsing.topics import Topic
+from flipcrate.parsing.shipping.dates import find_first_date
+from flipcrate.parsing.shipping.destinations import find_destination
+from flipcrate.parsing.shipping.etas import find_eta
+from flipcrate.parsing.shipping.events import extract_event
+from flipcrate.parsing.shipping.shipments import find_shipments
 
 # A carrier reports these from the destination's town.
 LOCAL_STATUSES = (TrackingStatus.OUT_FOR_DELIVERY, TrackingStatus.DELIVERED)

@@ -4,7 +4,7 @@ import re
 from itertools import islice
 from typing import NamedTuple
 
-from flipcrate.parsing.layout import Layout
+from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.text import compile_pattern, make_comparison_key
 
 MAX_MENTION_COUNT = 200

@@ -6,12 +6,12 @@ from dataclasses import replace
 from datetime import datetime
 
 from flipcrate.parsing.authentication import extract_authentication
-from flipcrate.parsing.forwarding import unwrap_attached_forward, unwrap_inline_forward
+from flipcrate.parsing.body.forwarding import unwrap_attached_forward, unwrap_inline_forward
+from flipcrate.parsing.body.mime import read_layouts, read_message
 from flipcrate.parsing.headers import extract_headers, parse_headers
 from flipcrate.parsing.interpretation import interpret_layout
-from flipcrate.parsing.mime import read_layouts, read_message
+from flipcrate.parsing.receipt.titles import ELLIPSES
 from flipcrate.parsing.results import EmailKind, ParsedEmail
-from flipcrate.parsing.titles import ELLIPSES
 
 logger = logging.getLogger(__name__)
 

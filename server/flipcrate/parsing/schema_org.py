@@ -10,13 +10,13 @@ from typing import Any
 from flipcrate.parsing.addresses import parse_address
 from flipcrate.parsing.amounts import NUMBER, parse_number
 from flipcrate.parsing.carriers import find_carrier_name
-from flipcrate.parsing.dates import find_first_date
-from flipcrate.parsing.listings import MAX_SKU_LENGTH, MAX_VARIANT_LENGTH, Listing
+from flipcrate.parsing.kinds.topics import Topic
+from flipcrate.parsing.receipt.listings import MAX_SKU_LENGTH, MAX_VARIANT_LENGTH, Listing
+from flipcrate.parsing.receipt.wording import MAX_TITLE_LENGTH
 from flipcrate.parsing.results import ParsedAddress, ParsedShipment
+from flipcrate.parsing.shipping.dates import find_first_date
 from flipcrate.parsing.text import clean_text
-from flipcrate.parsing.topics import Topic
 from flipcrate.parsing.tracking_numbers import detect_carrier, normalize_tracking_number
-from flipcrate.parsing.wording import MAX_TITLE_LENGTH
 
 MAX_IDENTIFIER_LENGTH = 40
 ADDRESS_KEYS = ("streetAddress", "addressLocality", "addressRegion", "postalCode")

@@ -31,6 +31,7 @@ def test_subject_decides_kind(subject, expected_kind):
     [
         ("Ordered | Shipped | Delivered\nThanks for your order!", "order"),
         ("Need to cancel? We'll write when your order has shipped.", "order"),
+        ("We are getting your order ready to be shipped.", "order"),
         ("Canceled orders are refunded in a week. Thanks for your order.", "order"),
         ("Part of your order is on the way.", "shipping"),
         (f"Tracking: {UPS_NUMBER}\nThis item has been removed from your order.", "shipping"),

@@ -6,10 +6,10 @@ from typing import NamedTuple
 
 from lxml import etree
 
-from flipcrate.parsing.columns import pair_labels_with_values
-from flipcrate.parsing.html_markup import read_markup
-from flipcrate.parsing.layout import MAX_LINE_LENGTH, Layout, Line, truncate_lines
-from flipcrate.parsing.plain_layout import read_plain_text
+from flipcrate.parsing.body.columns import pair_labels_with_values
+from flipcrate.parsing.body.layout import MAX_LINE_LENGTH, Layout, Line, truncate_lines
+from flipcrate.parsing.body.markup_reader import read_markup
+from flipcrate.parsing.body.plain_reader import read_plain_text
 from flipcrate.parsing.text import clean_text, compile_pattern, split_word_list
 
 # Before white space collapses, which in indented HTML is most of a line.

@@ -7,8 +7,8 @@ from typing import cast
 
 from dateutil import parser as date_parser
 
+from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.headers import PRODUCT_NAME, extract_headers
-from flipcrate.parsing.layout import Layout
 from flipcrate.parsing.results import ParsedHeaders
 from flipcrate.parsing.senders import parse_first_address, parse_sender
 from flipcrate.parsing.text import compile_pattern

@@ -7,9 +7,9 @@ from decimal import Decimal
 from itertools import product
 
 from flipcrate.parsing.amounts import AMOUNT, ZERO, read_amount
-from flipcrate.parsing.summary_rows import Charge, Row, list_rows
+from flipcrate.parsing.receipt.summary_rows import Charge, Row, list_rows
+from flipcrate.parsing.receipt.tokens import Token, TokenType
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.tokens import Token, TokenType
 
 # Tokens from one row's amount to the next row's label, as with "Payment method: PayPal" between.
 MAX_GAP = 4

@@ -4,10 +4,8 @@ import re
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from flipcrate.parsing.layout import Layout
-from flipcrate.parsing.sections import CANCELED_STATUS
-from flipcrate.parsing.shipments import LABELLED_NUMBERS
-from flipcrate.parsing.subjects import (
+from flipcrate.parsing.body.layout import Layout
+from flipcrate.parsing.kinds.subjects import (
     NOTICE_SUBJECT,
     PARCEL_SUBJECT,
     PAYMENT_SUBJECT,
@@ -15,8 +13,10 @@ from flipcrate.parsing.subjects import (
     SERVICE_SUBJECT,
     UNRELATED_SUBJECT,
 )
+from flipcrate.parsing.kinds.topics import Topic, match_topic
+from flipcrate.parsing.receipt.sections import CANCELED_STATUS
+from flipcrate.parsing.shipping.shipments import LABELLED_NUMBERS
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.topics import Topic, match_topic
 
 OPENING_LINE_COUNT = 30
 ORDER_TOPICS = (Topic.ORDERED, Topic.CANCELED, Topic.REFUNDED)

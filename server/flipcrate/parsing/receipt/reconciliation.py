@@ -7,10 +7,10 @@ from operator import itemgetter
 from typing import NamedTuple
 
 from flipcrate.parsing.amounts import ZERO
-from flipcrate.parsing.listings import Listing
+from flipcrate.parsing.receipt.listings import Listing
+from flipcrate.parsing.receipt.sections import Section
+from flipcrate.parsing.receipt.summaries import Summary
 from flipcrate.parsing.results import ParsedItem
-from flipcrate.parsing.sections import Section
-from flipcrate.parsing.summaries import Summary
 
 PriceSelector = Callable[[tuple[Decimal, ...]], Decimal]
 

@@ -3,7 +3,7 @@
 from contextlib import suppress
 from datetime import date
 
-from flipcrate.parsing.dates import DATE, resolve_date
+from flipcrate.parsing.shipping.dates import DATE, resolve_date
 from flipcrate.parsing.text import compile_pattern
 
 ETA_PHRASE = r"""

@@ -5,12 +5,12 @@ from decimal import Decimal
 from itertools import permutations
 
 from flipcrate.parsing.amounts import FREE, ZERO
-from flipcrate.parsing.item_blocks import Block, is_detail
-from flipcrate.parsing.sections import Section
+from flipcrate.parsing.receipt.blocks import Block, is_detail
+from flipcrate.parsing.receipt.sections import Section
+from flipcrate.parsing.receipt.titles import find_title_index, read_title
+from flipcrate.parsing.receipt.tokens import Token, TokenType
+from flipcrate.parsing.receipt.wording import is_variant
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.titles import find_title_index, read_title
-from flipcrate.parsing.tokens import Token, TokenType
-from flipcrate.parsing.wording import is_variant
 
 MAX_VARIANT_LENGTH = 100
 MAX_SKU_LENGTH = 64

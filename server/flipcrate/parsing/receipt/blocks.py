@@ -5,10 +5,10 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import pairwise, zip_longest
 
-from flipcrate.parsing.sections import CANCELED_STATUS, Section, match_heading
-from flipcrate.parsing.summary_rows import Charge, classify_label
+from flipcrate.parsing.receipt.sections import CANCELED_STATUS, Section, match_heading
+from flipcrate.parsing.receipt.summary_rows import Charge, classify_label
+from flipcrate.parsing.receipt.tokens import Token, TokenType
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.tokens import Token, TokenType
 
 MAX_CONSECUTIVE_NOTES = 5
 # One nested table: table, tbody, tr and td.

@@ -4,9 +4,9 @@ import re
 from datetime import datetime, time, tzinfo
 
 from flipcrate.parsing.addresses import parse_address
-from flipcrate.parsing.dates import DATE, resolve_date
 from flipcrate.parsing.regions import STATE_CODE, get_time_zone
 from flipcrate.parsing.results import ParsedEvent, TrackingStatus
+from flipcrate.parsing.shipping.dates import DATE, resolve_date
 from flipcrate.parsing.text import compile_pattern
 
 MAX_DESCRIPTION_LENGTH = 200

@@ -2,7 +2,7 @@
 
 from enum import Enum, auto
 
-from flipcrate.parsing.layout import Layout
+from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.text import compile_pattern
 
 MAX_HEADING_LENGTH = 90

@@ -1,11 +1,11 @@
 """Tells mail about purchased goods from receipts and notices that only resemble it."""
 
+from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.candidates import is_marketing
-from flipcrate.parsing.layout import Layout
+from flipcrate.parsing.kinds.subjects import BARE_ORDER_SUBJECT, NOTICE_SUBJECT
 from flipcrate.parsing.order_numbers import ORDER_LABEL
 from flipcrate.parsing.results import EmailKind, ParsedEmail
 from flipcrate.parsing.retailers import is_listed_sender, is_personal_address
-from flipcrate.parsing.subjects import BARE_ORDER_SUBJECT, NOTICE_SUBJECT
 from flipcrate.parsing.text import compile_pattern
 
 # Banks, clinics and software vendors print reference numbers too, but do not write like this.

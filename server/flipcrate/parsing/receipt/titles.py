@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 
+from flipcrate.parsing.receipt.tokens import Token, TokenType
+from flipcrate.parsing.receipt.wording import MAX_TITLE_LENGTH, is_sentence, is_variant, list_words
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.tokens import Token, TokenType
-from flipcrate.parsing.wording import MAX_TITLE_LENGTH, is_sentence, is_variant, list_words
 
 ORDER_WORDING = compile_pattern(r"\b(?:order|tracking|items|qty|quantity|description|total)\b")
 ELLIPSES = ("...", "…")

@@ -3,21 +3,21 @@
 from bisect import bisect_right
 from dataclasses import dataclass, replace
 
-from flipcrate.parsing.item_blocks import list_blocks
-from flipcrate.parsing.layout import Layout
-from flipcrate.parsing.listings import Listing, read_listing
+from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.order_numbers import OrderMention, normalize_order_number
-from flipcrate.parsing.reconciliation import (
+from flipcrate.parsing.receipt.blocks import list_blocks
+from flipcrate.parsing.receipt.listings import Listing, read_listing
+from flipcrate.parsing.receipt.reconciliation import (
     Reconciliation,
     reconcile_items,
     select_likely_listings,
     sum_items,
 )
+from flipcrate.parsing.receipt.sections import Section
+from flipcrate.parsing.receipt.summaries import Summary, read_summary
+from flipcrate.parsing.receipt.tokens import Token, split_tokens
 from flipcrate.parsing.results import EmailKind, ParsedOrder
 from flipcrate.parsing.schema_org import MarkupOrder
-from flipcrate.parsing.sections import Section
-from flipcrate.parsing.summaries import Summary, read_summary
-from flipcrate.parsing.tokens import Token, split_tokens
 
 
 @dataclass(frozen=True, kw_only=True)

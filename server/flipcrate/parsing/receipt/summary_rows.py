@@ -6,9 +6,9 @@ from enum import Enum, auto
 from itertools import groupby
 
 from flipcrate.parsing.amounts import FREE, ZERO, Amount
+from flipcrate.parsing.receipt.tokens import Token, TokenType
+from flipcrate.parsing.receipt.wording import list_words
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.tokens import Token, TokenType
-from flipcrate.parsing.wording import list_words
 
 MAX_LABEL_LENGTH = 70
 # A remark such as "(3 items)" or "Based on 11364" can separate a label from its amount.

@@ -8,9 +8,9 @@ from itertools import islice
 
 from flipcrate.parsing.addresses import ADDRESS_LINE
 from flipcrate.parsing.amounts import AMOUNT, Amount, read_amount
-from flipcrate.parsing.layout import Line
+from flipcrate.parsing.body.layout import Line
+from flipcrate.parsing.receipt.wording import can_be_title, is_sentence, is_template_text
 from flipcrate.parsing.text import compile_pattern
-from flipcrate.parsing.wording import can_be_title, is_sentence, is_template_text
 
 
 class TokenType(Enum):

@@ -10,7 +10,7 @@ from flipcrate.parsing.addresses import (
     STREET_START,
     parse_address,
 )
-from flipcrate.parsing.layout import Layout
+from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.regions import STATE, STATE_CODE
 from flipcrate.parsing.results import ParsedAddress
 from flipcrate.parsing.text import compile_pattern

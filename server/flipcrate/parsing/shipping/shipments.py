@@ -4,8 +4,8 @@ import re
 from collections.abc import Collection, Iterator
 from itertools import islice
 
+from flipcrate.parsing.body.layout import Layout, Line
 from flipcrate.parsing.carriers import find_carrier_name
-from flipcrate.parsing.layout import Layout, Line
 from flipcrate.parsing.results import ParsedShipment
 from flipcrate.parsing.text import compile_pattern
 from flipcrate.parsing.tracking_numbers import detect_carrier, normalize_tracking_number

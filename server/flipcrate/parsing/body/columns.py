@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from itertools import takewhile
 
-from flipcrate.parsing.layout import Line
+from flipcrate.parsing.body.layout import Line
 from flipcrate.parsing.text import compile_pattern
 
 MAX_COLUMN_COUNT = 6

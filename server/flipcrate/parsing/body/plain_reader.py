@@ -3,8 +3,14 @@
 import re
 from html import unescape
 
-from flipcrate.parsing.columns import pair_labels_with_values
-from flipcrate.parsing.layout import MAX_LINE_COUNT, MAX_LINE_LENGTH, Layout, Line, truncate_lines
+from flipcrate.parsing.body.columns import pair_labels_with_values
+from flipcrate.parsing.body.layout import (
+    MAX_LINE_COUNT,
+    MAX_LINE_LENGTH,
+    Layout,
+    Line,
+    truncate_lines,
+)
 from flipcrate.parsing.text import clean_text
 
 BODY_DEPTH, PARAGRAPH_DEPTH, ROW_DEPTH = range(3)

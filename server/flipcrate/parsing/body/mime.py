@@ -5,10 +5,10 @@ from email.message import Message
 from email.parser import BytesParser
 from typing import cast
 
+from flipcrate.parsing.body.html_reader import read_html
+from flipcrate.parsing.body.layout import Layout
+from flipcrate.parsing.body.plain_reader import read_plain_text
 from flipcrate.parsing.headers import HEADER_POLICY
-from flipcrate.parsing.html_layout import read_html
-from flipcrate.parsing.layout import Layout
-from flipcrate.parsing.plain_layout import read_plain_text
 
 # The standard parser compares every line with every open boundary, so nesting multiplies its cost.
 MAX_CONTAINER_COUNT = 25

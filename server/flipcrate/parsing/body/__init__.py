@@ -1,0 +1,1 @@
+"""Turns the bytes of a message into the lines that a reader sees."""

@@ -1,0 +1,1 @@
+"""Decides what an email announces, and whether it is about a purchase at all."""

@@ -1,0 +1,1 @@
+"""Reads items and totals: lines, then tokens, blocks, listings and reconciled items."""

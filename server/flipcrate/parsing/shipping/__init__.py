@@ -1,0 +1,1 @@
+"""Reads tracking numbers, events, estimates and the destination."""
