@@ -77,7 +77,7 @@ def derive_canceled_at(
 ) -> datetime | None:
     cancellation = derived.cancellation
     has_units_left = not items or any(item.remaining_quantity for item in items)
-    if has_units_left and not cancellation.is_whole_order:
+    if (has_units_left or derived.has_unlisted_units) and not cancellation.is_whole_order:
         return None
     if cancellation.messages:
         return cancellation.messages[-1].sent_at
@@ -101,17 +101,11 @@ def has_unshipped_units(
 def find_problems(
     *, order: Order, derived: DerivedOrder, items: list[OrderItem]
 ) -> dict[ReviewReason, bool]:
-    is_active = order.canceled_at is None
-    needs_cost = is_active and not order.is_personal and bool(derived.messages)
-    is_incomplete = order.total is None or not items
+    is_incomplete = bool(derived.messages) and (order.total is None or not items)
     is_confirmed = derived.confirmation is not None
     return {
-        ReviewReason.AMOUNTS: (
-            needs_cost and is_confirmed and (is_incomplete or derived.amounts.needs_review)
-        ),
-        ReviewReason.NO_CONFIRMATION: needs_cost and not is_confirmed and is_incomplete,
-        ReviewReason.CANCELLATION: is_active and bool(derived.cancellation.ambiguous_rows),
-        ReviewReason.DELIVERY: (
-            is_active and derived.has_ambiguous_delivery and not order.delivered_at
-        ),
+        ReviewReason.AMOUNTS: is_confirmed and (is_incomplete or derived.amounts.needs_review),
+        ReviewReason.NO_CONFIRMATION: not is_confirmed and is_incomplete,
+        ReviewReason.CANCELLATION: bool(derived.cancellation.ambiguous_rows),
+        ReviewReason.DELIVERY: derived.has_ambiguous_delivery,
     }

@@ -1,14 +1,13 @@
 """The inventory lots that order items create."""
 
-from collections import Counter
-from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from django.db import models
+from django.db.models import Q, QuerySet
 
 from flipcrate.api.errors import RequestError
 from flipcrate.inventory.models import InventoryItem, LotStatus
+from flipcrate.inventory.stock import count_removed_units
 from flipcrate.orders.derivation.costs import calculate_unit_cost
 from flipcrate.orders.models import LotPolicy, Order, OrderItem, OrderStatus, ReviewReason
 from flipcrate.orders.write_buffer import WriteBuffer
@@ -16,43 +15,51 @@ from flipcrate.sales.models import Sale
 from flipcrate.teams.models import Team
 
 
-def count_used_units(lots: models.QuerySet[InventoryItem]) -> Counter[UUID]:
-    """Return the units that sales and adjustments took from each of `lots` that has any."""
-    used_counts: Counter[UUID] = Counter()
-    for relation in InventoryItem._meta.related_objects:
-        # A sale's units are counted through its allocations.
-        if relation.on_delete is models.RESTRICT and relation.related_model is not Sale:
-            rows = lots.filter(**{f"{relation.name}__isnull": False}).values_list("id")
-            used_counts.update(dict(rows.annotate(models.Sum(f"{relation.name}__quantity"))))
-    return used_counts
+def find_used_lot_ids(lots: QuerySet[InventoryItem]) -> set[UUID]:
+    """Return the IDs of the `lots` with sales or adjustments. Those are never deleted."""
+    used_lots = lots.filter(Q(allocations__isnull=False) | Q(adjustments__isnull=False))
+    return set(used_lots.values_list("id", flat=True))
 
 
-def delete_unused_lots(lots: models.QuerySet[InventoryItem]) -> None:
-    lots.exclude(id__in=list(count_used_units(lots))).delete()
+def delete_unused_lots(lots: QuerySet[InventoryItem]) -> None:
+    lots.exclude(id__in=find_used_lot_ids(lots)).delete()
 
 
 def reconcile_lots(
-    *, team: Team, order: Order, used_counts: Counter[UUID], writes: WriteBuffer
+    *, team: Team, order: Order, used_lot_ids: set[UUID], writes: WriteBuffer
 ) -> bool:
-    """Give each item of `order` its lot. Return True if used units kept a lot from shrinking."""
+    """Give each item of `order` its lot. Return True if sales kept a lot from shrinking."""
     has_kept_units = False
     for item in order.items.all():
         lot: InventoryItem | None = getattr(item, "lot", None)
         values = derive_lot_values(team=team, order=order, item=item)
-        is_status_edited = lot is not None and "status" in lot.edited_fields
-        status = lot.status if lot and is_status_edited else values["status"]
+        status = lot.status if lot and "status" in lot.edited_fields else values["status"]
         quantity = derive_lot_quantity(order=order, item=item, status=status)
-        used_count = min(used_counts[lot.id], lot.purchased_quantity) if lot else 0
-        has_kept_units = has_kept_units or used_count > quantity
-        if lot and used_count and order.total is None:
-            # The order lost its confirmation with an inbox; past profit must not lose its cost.
-            del values["unit_cost"]
-        if quantity:
+        if lot and lot.id in used_lot_ids:
+            if order.total is None:
+                # The order returned without its confirmation. Past sales keep their cost.
+                del values["unit_cost"]
+            has_kept_units |= update_used_lot(lot, values, quantity=quantity, writes=writes)
+        elif quantity:
             lot = lot or InventoryItem(team=team, order_item=item)
-            writes.assign_values(lot, **values, purchased_quantity=max(quantity, used_count))
-        elif lot and lot.id not in used_counts:
+            writes.assign_values(lot, **values, purchased_quantity=quantity)
+        elif lot:
             writes.delete_row(lot)
     return has_kept_units
+
+
+def update_used_lot(
+    lot: InventoryItem, values: dict[str, Any], *, quantity: int, writes: WriteBuffer
+) -> bool:
+    """Return True if `lot` keeps more than `quantity` units."""
+    if quantity == 0:
+        return True
+    removed_count = count_removed_units(lot) if quantity < lot.purchased_quantity else 0
+    names = writes.assign_values(lot, **values, purchased_quantity=max(quantity, removed_count))
+    if "title" in names or "variant" in names:
+        # A sale's JSON repeats them.
+        Sale.record_changes(lot.sales.values_list("id", flat=True))
+    return removed_count > quantity
 
 
 def derive_lot_quantity(*, order: Order, item: OrderItem, status: str) -> int:
@@ -78,7 +85,7 @@ def derive_lot_values(*, team: Team, order: Order, item: OrderItem) -> dict[str,
     }
 
 
-def list_delivered_item_ids(order: Order) -> Collection[UUID]:
+def list_delivered_item_ids(order: Order) -> list[UUID]:
     links = [link for link in order.package_links.all() if link.package.delivered_at]
     return [item_id for link in links for item_id in link.order_item_ids]
 
@@ -105,7 +112,9 @@ def add_order_lot(*, order_item: OrderItem, lot_id: UUID, fields: dict[str, Any]
         purchased_quantity=order_item.remaining_quantity or order_item.quantity,
         **values,
     )
-    entered_fields = {name: value for name, value in fields.items() if value is not None}
+    # These are the app's defaults, and must not stop the lot from following its order.
+    defaults = [("unit_cost", None), ("status", LotStatus.INCOMING)]
+    entered_fields = dict(entry for entry in fields.items() if entry not in defaults)
     lot.apply_user_edits(**lot.select_changes(entered_fields))
     return lot
 

@@ -7,7 +7,7 @@ from django.db.models import Prefetch
 
 from flipcrate.inventory.models import InventoryItem
 from flipcrate.orders.derivation.shipments import Shipment
-from flipcrate.orders.lots import count_used_units, reconcile_lots
+from flipcrate.orders.lots import find_used_lot_ids, reconcile_lots
 from flipcrate.orders.models import Order, OrderItem, OrderStatus, ReviewReason
 from flipcrate.orders.review import assign_review_reasons
 from flipcrate.orders.write_buffer import WriteBuffer
@@ -22,18 +22,16 @@ def refresh_order_progress(*, team: Team, order_ids: Collection[UUID]) -> None:
         Prefetch("items", OrderItem.objects.select_related("lot")),
         "package_links__package",
     )
-    used_counts = count_used_units(InventoryItem.objects.filter(order_item__order__in=order_ids))
+    used_lot_ids = find_used_lot_ids(InventoryItem.objects.filter(order_item__order__in=order_ids))
     writes = WriteBuffer()
     for order in orders:
         if packages := [link.package for link in order.package_links.all()]:
             assign_shipping_times(order=order, packages=packages, writes=writes)
         writes.assign_values(order, status=derive_status(order))
         has_kept_units = reconcile_lots(
-            team=team, order=order, used_counts=used_counts, writes=writes
+            team=team, order=order, used_lot_ids=used_lot_ids, writes=writes
         )
         findings = {ReviewReason.SOLD_ITEMS: has_kept_units}
-        if order.delivered_at:
-            findings[ReviewReason.DELIVERY] = False
         assign_review_reasons(order=order, findings=findings, writes=writes)
     writes.flush_writes()
 

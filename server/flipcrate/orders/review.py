@@ -11,9 +11,17 @@ def assign_review_reasons(
     reasons = [
         reason.value
         for reason in ReviewReason
-        if findings.get(reason, reason in order.review_reasons)
+        if findings.get(reason, reason in order.review_reasons) and is_relevant(reason, order)
     ]
     if reasons != order.review_reasons:
         has_new_reason = not set(reasons) <= set(order.review_reasons)
         needs_review = has_new_reason or (order.needs_review and bool(reasons))
         writes.assign_values(order, review_reasons=reasons, needs_review=needs_review)
+
+
+def is_relevant(reason: ReviewReason, order: Order) -> bool:
+    if order.canceled_at:
+        return reason == ReviewReason.SOLD_ITEMS
+    if reason in (ReviewReason.AMOUNTS, ReviewReason.NO_CONFIRMATION):
+        return not order.is_personal
+    return reason != ReviewReason.DELIVERY or not order.delivered_at

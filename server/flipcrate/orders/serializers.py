@@ -1,10 +1,10 @@
-import re
 from dataclasses import asdict
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from flipcrate.api.fields import CurrencyField
 from flipcrate.api.serializers import CamelCaseSerializer
 from flipcrate.inboxes.models import ReviewState, SourceEmail
 from flipcrate.orders.email_review import EmailReviewReason, get_email_review_reason
@@ -12,14 +12,6 @@ from flipcrate.orders.fields import EditedFieldsField, OrderIdsField
 from flipcrate.orders.models import Order, OrderItem, RetailerRule
 from flipcrate.orders.refunds import match_refunded_rows, sum_refund_amounts
 from flipcrate.sync.serializers import SyncedSerializer
-
-
-class CurrencyField(serializers.CharField):
-    def to_internal_value(self, data: Any) -> str:
-        code = super().to_internal_value(data).upper()
-        if not re.fullmatch("[A-Z]{3}", code):
-            raise serializers.ValidationError("Enter a three-letter currency, such as USD.")
-        return code
 
 
 class OrderSerializer(SyncedSerializer):

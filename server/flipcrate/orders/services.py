@@ -11,7 +11,8 @@ from flipcrate.orders.deletion import delete_orders, filter_orders_without_email
 from flipcrate.orders.ingestion import apply_source_emails
 from flipcrate.orders.keys import claim_order_key
 from flipcrate.orders.lots import delete_unused_lots
-from flipcrate.orders.models import Order, OrderItem
+from flipcrate.orders.models import Order, OrderItem, OrderStatus
+from flipcrate.orders.progress import refresh_order_progress
 from flipcrate.orders.rebuild import rebuild_order, rebuild_orders
 from flipcrate.orders.status import set_order_status
 from flipcrate.packages.services import record_package_deletion
@@ -21,6 +22,13 @@ from flipcrate.teams.models import Team
 
 # The user sets these freely; they do not count as edits of what an email said.
 FLAG_NAMES = ("needs_review", "has_new_cancellation", "is_personal")
+# Bulk actions push hundreds of these at once. They need nothing from the order's emails.
+PROGRESS_CHANGES = {
+    ("status", OrderStatus.CANCELED),
+    ("status", OrderStatus.DELIVERED),
+    ("is_personal", True),
+    ("needs_review", False),
+}
 
 
 def create_order(*, team: Team, order_id: UUID, fields: dict[str, Any]) -> None:
@@ -40,6 +48,7 @@ def update_order(*, team: Team, order: Order, fields: dict[str, Any]) -> None:
 
 
 def apply_order_changes(*, team: Team, order: Order, changes: dict[str, Any]) -> None:
+    needs_rebuild = order.status == OrderStatus.CANCELED or not changes.items() <= PROGRESS_CHANGES
     status = changes.pop("status", None)
     order.update_fields(**{name: changes.pop(name) for name in FLAG_NAMES if name in changes})
     order.apply_user_edits(**changes)
@@ -47,7 +56,10 @@ def apply_order_changes(*, team: Team, order: Order, changes: dict[str, Any]) ->
         claim_order_key(team=team, order=order)
     if status:
         set_order_status(team=team, order=order, status=status)
-    rebuild_order(team=team, order=order)
+    if needs_rebuild:
+        rebuild_order(team=team, order=order)
+    else:
+        refresh_order_progress(team=team, order_ids=[order.id])
 
 
 def delete_order(*, team: Team, order: Order) -> None:

@@ -11,7 +11,7 @@ from flipcrate.teams.models import Team
 
 
 def set_order_status(*, team: Team, order: Order, status: str) -> None:
-    """Record the change from `order.status` to `status`. The caller then rebuilds the order."""
+    """Record the change from `order.status` to `status`. The caller then derives the order."""
     now = timezone.now()
     if status == OrderStatus.CANCELED:
         order.apply_user_edits(canceled_at=now)

@@ -1,5 +1,6 @@
 """Polls the tracking backend for open packages."""
 
+import logging
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -18,6 +19,8 @@ from flipcrate.packages.tracking import (
 )
 from flipcrate.parsing.results import TrackingStatus
 from flipcrate.sync.transactions import lock_team
+
+logger = logging.getLogger(__name__)
 
 OUT_FOR_DELIVERY_INTERVAL = timedelta(minutes=15)
 DUE_SOON_INTERVAL = timedelta(hours=1)
@@ -51,11 +54,15 @@ def poll_package(package_id: UUID) -> None:
     package = packages.first()
     if package is None:
         return
+    report, is_unreachable = None, True
     try:
         report = create_tracking_backend().track(package.carrier, package.tracking_number)
         is_unreachable = False
     except TrackingUnreachableError:
-        report, is_unreachable = None, True
+        logger.info("The tracking backend is unreachable for package_id=%s", package_id)
+    except Exception:
+        # Without a recorded attempt, the package would stay at the head of every batch.
+        logger.exception("The tracking backend failed for package_id=%s", package_id)
 
     with lock_team(package.team_id):
         # The user may have deleted or renumbered the package during the call.

@@ -70,7 +70,7 @@ class PackageReconciler:
             if package is None:
                 continue
             claimed_ids.add(package.id)
-            self.assign_shipment(package, shipment)
+            self.assign_shipment(order, package, shipment)
             item_ids_by_package[package] = [
                 item.id
                 for item, index in line_indexes.items()
@@ -108,15 +108,18 @@ class PackageReconciler:
                 return package
         return Package(team=self.team)
 
-    def assign_shipment(self, package: Package, shipment: Shipment) -> None:
+    def assign_shipment(self, order: Order, package: Package, shipment: Shipment) -> None:
         self.packages_by_id[package.id] = package
         if shipment.tracking_number:
             self.ids_by_number[shipment.tracking_number] = package.id
+        is_store_pickup = any(message.email.is_store_pickup for message in shipment.messages) or (
+            order.is_store_pickup and not shipment.tracking_number
+        )
         self.writes.assign_values(
             package,
             tracking_number=package.tracking_number or shipment.tracking_number,
             carrier=shipment.carrier or package.carrier,
-            is_store_pickup=any(message.email.is_store_pickup for message in shipment.messages),
+            is_store_pickup=is_store_pickup,
         )
 
     def reconcile_events(self, order: Order, events: Sequence[TrackingEvent]) -> None:

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from celery import shared_task
 from django.conf import settings
+from django.db.models import F
 from django.utils import timezone
 
 from flipcrate.packages.polling import poll_package, select_due_packages
@@ -16,7 +17,8 @@ MAX_QUEUED_POLL_COUNT = 200
 def queue_due_polls() -> None:
     if not settings.TRACKING_BACKEND:
         return
-    packages = select_due_packages(timezone.now()).order_by("last_poll_attempt_at")
+    longest_waiting = F("last_poll_attempt_at").asc(nulls_first=True)
+    packages = select_due_packages(timezone.now()).order_by(longest_waiting)
     for package_id in packages.values_list("id", flat=True)[:MAX_QUEUED_POLL_COUNT]:
         run_poll.apply_async((package_id,), expires=POLL_EXPIRY_SECONDS)
 

@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db.models import Prefetch
 
 from flipcrate.alerts.models import AlertKind
-from flipcrate.alerts.services import create_alert
+from flipcrate.alerts.services import create_alert, update_pickup_reminder
 from flipcrate.orders.progress import refresh_order_progress
 from flipcrate.orders.write_buffer import WriteBuffer
 from flipcrate.packages.events import find_current_event, sort_events
@@ -56,6 +56,8 @@ def refresh_packages(*, team: Team, package_ids: Collection[UUID]) -> None:
     refresh_order_progress(team=team, order_ids=order_ids)
     for package, names in changed_names.items():
         raise_package_alert(team=team, package=package, changed_names=names)
+        if package.is_store_pickup and "status" in names:
+            update_pickup_reminder(team=team, package=package)
 
 
 def is_orphaned(package: Package) -> bool:

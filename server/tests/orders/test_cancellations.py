@@ -6,6 +6,8 @@ from flipcrate.parsing.results import ParsedItem
 from tests.order_mail import (
     BUNDLE,
     ETB,
+    FIRST_NUMBER,
+    SECOND_NUMBER,
     apply_change,
     build_cancellation,
     build_confirmation,
@@ -123,6 +125,21 @@ def test_cancellation_read_first_becomes_partial_with_the_confirmation(team):
     assert team.orders.get().status == "confirmed"
     assert list_lots(team) == [(BUNDLE.title, 4, "incoming")]
     assert list_alert_kinds(team) == ["cancellation"]
+
+
+@pytest.mark.parametrize("numbers", [[FIRST_NUMBER], [FIRST_NUMBER, SECOND_NUMBER]])
+def test_shipped_and_canceled_units_of_one_line_add_up_without_a_confirmation(team, numbers):
+    scan_emails(team, build_shipping(ETB, numbers=numbers, order={"canceled_items": (ETB,)}))
+
+    assert team.order_items.values_list("quantity", "canceled_quantity").get() == (4, 2)
+    assert team.orders.get().status == "shipped"
+
+
+def test_later_shipment_shows_that_a_cancellation_without_a_confirmation_was_partial(team):
+    scan_emails(team, build_cancellation(ETB, total=110), build_shipping(day=3))
+
+    order = team.orders.get()
+    assert (order.status, order.total, order.needs_review) == ("shipped", None, True)
 
 
 def test_cancellation_that_predates_the_link_is_not_new(team):

@@ -174,6 +174,21 @@ def test_reviewed_order_reopens_only_for_a_new_reason(team, owner):
     assert team.orders.get().needs_review
 
 
+@pytest.mark.parametrize(
+    ("change", "undo"),
+    [
+        ({"status": "canceled"}, {"status": "confirmed"}),
+        ({"isPersonal": True}, {"isPersonal": False}),
+    ],
+)
+def test_canceled_or_personal_order_leaves_review_until_that_is_undone(team, owner, change, undo):
+    scan_emails(team, build_confirmation(needs_review=True))
+    order_id = team.orders.get().id
+
+    assert not apply_change(owner, "orders", "update", order_id, **change)["needsReview"]
+    assert apply_change(owner, "orders", "update", order_id, **undo)["needsReview"]
+
+
 def test_retailer_rule_makes_only_that_retailers_later_orders_personal(team, owner, order):
     apply_change(owner, "retailerRules", "create", retailer="TARGET")
 

@@ -8,6 +8,7 @@ import pytest
 from flipcrate.api.errors import RequestError
 from flipcrate.orders.lots import add_order_lot, record_lot_deletion
 from flipcrate.sync.transactions import lock_team
+from tests.client import get_cursor, pull_changes
 from tests.factories.sales import SaleFactory
 from tests.order_mail import (
     BUNDLE,
@@ -120,6 +121,32 @@ def test_partial_cancellation_keeps_the_units_that_were_sold(team):
 
     assert list_lots(team) == [(BUNDLE.title, 2, "incoming")]
     assert team.orders.get().needs_review
+
+
+def test_cancellation_keeps_a_lot_with_a_write_off(team, owner):
+    scan_emails(team, build_confirmation())
+    fields = {
+        "kind": "write_off",
+        "quantity": 1,
+        "adjustedOn": "2026-11-17",
+        "recoveredAmount": "0",
+    }
+    lot_id = str(team.inventory_items.get().id)
+    apply_change(owner, "inventoryAdjustments", "create", inventoryItemId=lot_id, **fields)
+
+    scan_emails(team, build_cancellation())
+
+    assert list_lots(team) == [(ETB.title, 2, "incoming")]
+
+
+def test_sale_is_sent_again_when_an_email_completes_its_lots_title(team, owner):
+    scan_emails(team, build_shipping(replace(ETB, title="Prismatic Evolut...")))
+    sell_units(team, 1)
+    cursor = get_cursor(owner)
+
+    scan_emails(team, build_confirmation())
+
+    assert pull_changes(owner, cursor)["changes"]["sales"][0]["title"] == ETB.title
 
 
 def test_cancellation_of_the_order_keeps_lots_that_have_arrived(team):

@@ -71,12 +71,14 @@ def test_next_pull_returns_what_a_scan_changed(team, owner):
 def test_next_pull_returns_the_cascade_of_an_order_deletion(team, owner):
     scan_emails(team, build_shipping(ETB))
     item, package = team.order_items.get(), team.packages.get()
+    lot = team.inventory_items.get()
     cursor = get_cursor(owner)
 
     apply_change(owner, "orders", "delete", item.order_id)
 
     page = pull_changes(owner, cursor)
     assert page["deletions"]["orderItems"] == [str(item.id)]
+    assert page["deletions"]["inventoryItems"] == [str(lot.id)]
     assert page["deletions"]["packages"] == [str(package.id)]
     assert page["changes"]["sourceEmails"][0]["orderIds"] == []
 

@@ -87,6 +87,25 @@ def test_unreachable_backend_keeps_the_state_and_flags_it_until_it_answers(team,
     assert states.get() == ("in_transit", date(2026, 11, 20), False)
 
 
+def test_backend_defect_does_not_leave_the_package_due(backend, package):
+    backend.reports_by_number = None
+
+    poll_package(package.id)
+
+    assert not select_due_packages(timezone.now()).exists()
+
+
+@pytest.mark.urls("dev.urls")
+def test_development_endpoint_sets_the_report_and_polls_at_once(team, client, settings, package):
+    settings.TRACKING_BACKEND = "dev.tracking.StoredTrackingBackend"
+
+    for body in ({"status": "exception", "eta": "2027-03-01"}, {"isUnreachable": True}):
+        client.post(f"/dev/tracking/{FIRST_NUMBER}", body, content_type="application/json")
+
+    states = team.packages.values_list("status", "eta", "is_tracking_unreachable")
+    assert states.get() == ("exception", date(2027, 3, 1), True)
+
+
 def test_nothing_is_polled_without_a_backend(team, settings, package):
     settings.TRACKING_BACKEND = ""
 

@@ -16,12 +16,12 @@ from flipcrate.orders.derivation.lines import (
     count_units,
     find_matching_indexes,
 )
-from flipcrate.orders.derivation.messages import Message, sort_messages
+from flipcrate.orders.derivation.messages import SHIPMENT_KINDS, Message, sort_messages
 from flipcrate.orders.derivation.shipments import (
     PackageFacts,
     Shipment,
+    count_certain_units,
     derive_shipment_plan,
-    sum_named_units,
 )
 from flipcrate.parsing.results import EmailKind, ParsedOrder
 
@@ -40,6 +40,19 @@ class DerivedOrder:
     shipments: list[Shipment]
     has_ambiguous_delivery: bool
     ship_to_text: str
+
+    @property
+    def has_unlisted_units(self) -> bool:
+        """No confirmation lists the lines, and a package of unknown contents was not canceled."""
+        if self.confirmation and self.confirmation.order.items:
+            return False
+        return any(
+            message.sent_at >= cancellation.sent_at
+            for cancellation in self.cancellation.messages[-1:]
+            for shipment in self.shipments
+            if not shipment.unit_counts
+            for message in shipment.messages
+        )
 
 
 def derive_order(
@@ -66,7 +79,9 @@ def derive_order(
         facts=package_facts,
     )
     if not confirmed_lines:
-        lines = raise_quantities(lines, sum_named_units(plan.shipments) + cancellation.unit_counts)
+        lines = raise_quantities(
+            lines, count_certain_units(plan.shipments) + cancellation.unit_counts
+        )
 
     return DerivedOrder(
         messages=messages,
@@ -120,11 +135,10 @@ def raise_quantities(lines: Sequence[Line], unit_counts: Counter[int]) -> list[L
 
 
 def infer_amounts(messages: Sequence[Message], lines: Sequence[Line]) -> ParsedOrder:
-    """Trust another email's total only if that email lists every unit that is known."""
+    """Trust a shipping or delivery email's total only if it lists every unit that is known."""
     unit_count = count_units(lines).total()
-    for message in messages:
-        order = message.order
+    for order in (each.order for each in messages if each.email.kind in SHIPMENT_KINDS):
         lists_every_unit = count_units(build_lines(order.items)).total() == unit_count
-        if order.total is not None and lists_every_unit and not order.needs_review:
+        if order.total is not None and lists_every_unit:
             return order
     return NO_ORDER

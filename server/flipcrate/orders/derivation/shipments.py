@@ -157,8 +157,15 @@ def count_shipped_units(rows: Sequence[ParsedItem], lines: Sequence[Line]) -> Co
 
 
 def sum_named_units(shipments: Iterable[Shipment]) -> Counter[int]:
-    """Return the lower bound of the shipped units."""
     return sum((shipment.named_unit_counts for shipment in shipments), Counter())
+
+
+def count_certain_units(shipments: Sequence[Shipment]) -> Counter[int]:
+    """Return the lower bound of the units that the emails list as shipped."""
+    unit_counts = sum_named_units(shipments)
+    for shipment in shipments:
+        unit_counts |= shipment.unit_counts
+    return unit_counts
 
 
 def sum_listed_units(shipments: Iterable[Shipment]) -> Counter[int]:
