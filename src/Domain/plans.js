@@ -54,11 +54,3 @@ export function getYearlySavingsPercent(products, plan) {
         ? Math.round(100 * (1 - yearly.price / (12 * monthly.price)))
         : 0;
 }
-
-// For display. The server enforces them.
-export const PLAN_LIMITS = {
-    free: { inboxCount: 1, seatCount: 1 },
-    basic: { inboxCount: 3, seatCount: 1 },
-    pro: { inboxCount: 25, seatCount: 3 },
-    business: { inboxCount: Infinity, seatCount: 10 },
-};

@@ -13,7 +13,7 @@ import { spacing } from "../../Config/tokens";
 import { useLocalQuery } from "../../Database/hooks";
 import { countInboxes } from "../../Database/inboxes";
 import { OAUTH_PROVIDERS, PROVIDER_NAMES } from "../../Domain/inboxes";
-import { PLAN_LIMITS, PLAN_NAMES } from "../../Domain/plans";
+import { getCurrentPlan, PLANS } from "../../Domain/plans";
 import { formatCount } from "../../Domain/text";
 import { openRoute } from "../../Routes/navigation";
 import { useCapabilitiesStore } from "../../stores/capabilitiesStore";
@@ -43,7 +43,7 @@ function getLinkOptions({ hasGoogleClient, hasMicrosoftClient }) {
 }
 
 const AddInboxScreen = () => {
-    const { plan } = useTeam();
+    const plan = PLANS[getCurrentPlan(useTeam())];
     const isOffline = useIsOffline();
     const linkOptions = getLinkOptions(useCapabilitiesStore());
     const inboxCount = useLocalQuery(["inboxCount"], countInboxes).data;
@@ -58,12 +58,11 @@ const AddInboxScreen = () => {
         linkOptions[selectedProvider];
 
     const startLinking = () => {
-        const maxInboxCount = PLAN_LIMITS[plan].inboxCount;
         // Checked here too, so that nobody creates an app password that the server then refuses.
-        if (inboxCount >= maxInboxCount) {
-            const allowance = formatCount(maxInboxCount, "inbox", "inboxes");
+        if (inboxCount >= plan.inboxCount) {
+            const allowance = formatCount(plan.inboxCount, "inbox", "inboxes");
             openRoute("Plan", {
-                reason: `The ${PLAN_NAMES[plan]} plan includes ${allowance}. Upgrade to link more.`,
+                reason: `The ${plan.name} plan includes ${allowance}. Upgrade to link more.`,
             });
         } else if (usesConsent) {
             consent.requestConsent({

@@ -17,7 +17,7 @@ import { useLocalQuery } from "../../Database/hooks";
 import { listInboxes } from "../../Database/inboxes";
 import { formatTimeOrDay } from "../../Domain/dateLabels";
 import { isScannable, summarizeInboxes } from "../../Domain/inboxes";
-import { PLAN_LIMITS } from "../../Domain/plans";
+import { getCurrentPlan, PLANS } from "../../Domain/plans";
 import { formatNumber } from "../../Domain/text";
 import { openRoute } from "../../Routes/navigation";
 import { useIsOffline } from "../../stores/syncStore";
@@ -33,7 +33,7 @@ const ADD_ACTION = {
 /** `inboxes` is undefined while it loads. */
 const InboxSummary = ({ inboxes }) => {
     const calendar = useCalendar();
-    const maxInboxCount = PLAN_LIMITS[useTeam().plan].inboxCount;
+    const maxInboxCount = PLANS[getCurrentPlan(useTeam())].inboxCount;
     const limitSuffix = Number.isFinite(maxInboxCount)
         ? ` of ${maxInboxCount}`
         : "";
