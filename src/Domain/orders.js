@@ -48,12 +48,16 @@ export function listCostLines(order) {
             item => item.canceledQuantity > 0 && order.status !== "canceled",
         )
         .map(item => ({ ...item, quantity: item.canceledQuantity }));
+    // Retailers often print a discount that their line prices already include.
+    const isDiscountInPrices =
+        calculateTotal({ ...order, discount: 0 }) === order.total;
     return [
         items.length > 0 && {
             label: formatCount(countUnits(items), "item"),
             cents: calculateSubtotal(items),
         },
-        discount > 0 && { label: "Discount", cents: -discount },
+        discount > 0 &&
+            !isDiscountInPrices && { label: "Discount", cents: -discount },
         tax !== null && { label: "Tax", cents: tax },
         shipping > 0 && { label: "Shipping", cents: shipping },
         { label: "Total", cents: order.total, isTotal: true },
@@ -61,6 +65,8 @@ export function listCostLines(order) {
             label: `Includes ${formatCount(countUnits(canceledItems), "canceled item")}`,
             cents: calculateSubtotal(canceledItems),
         },
+        discount > 0 &&
+            isDiscountInPrices && { label: "You saved", cents: discount },
         giftCard > 0 && { label: "Paid by gift card", cents: giftCard },
     ].filter(Boolean);
 }

@@ -84,3 +84,19 @@ export function buildOrderRows(descriptions) {
     });
     return rows;
 }
+
+/** Each of `lines` holds fields of a refunded item; its `unitPrice` is a decimal string. */
+export function buildRefundEmail(refundAmount, lines) {
+    return buildSourceEmail({
+        subject: "Your refund has been issued",
+        parsedKind: "refund",
+        reviewReason: "refund",
+        refundAmount,
+        refundItems: lines.map(fields => ({
+            quantity: 1,
+            unitPrice: null,
+            orderItemId: null,
+            ...fields,
+        })),
+    });
+}
