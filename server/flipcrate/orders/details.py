@@ -28,6 +28,7 @@ def assign_details(
         **(derive_email_values(order, derived) if derived.messages else {}),
         canceled_at=derive_canceled_at(order=order, derived=derived, items=items),
         has_unshipped_units=has_unshipped_units(derived=derived, line_indexes=line_indexes),
+        has_ambiguous_delivery=derived.has_ambiguous_delivery,
     )
     if order.is_manual and derived.amounts.total is None:
         writes.assign_values(order, total=calculate_total(order=order, items=items))
@@ -107,5 +108,4 @@ def find_problems(
         ReviewReason.AMOUNTS: is_confirmed and (is_incomplete or derived.amounts.needs_review),
         ReviewReason.NO_CONFIRMATION: not is_confirmed and is_incomplete,
         ReviewReason.CANCELLATION: bool(derived.cancellation.ambiguous_rows),
-        ReviewReason.DELIVERY: derived.has_ambiguous_delivery,
     }

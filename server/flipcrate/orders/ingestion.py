@@ -7,7 +7,7 @@ from flipcrate.inboxes.models import ReviewState, SourceEmail
 from flipcrate.orders.deletion import delete_orders, filter_orders_without_emails
 from flipcrate.orders.emails import map_orders_by_key
 from flipcrate.orders.keys import link_unmatched_emails
-from flipcrate.orders.models import Order, OrderEmail, OrderKey, ReviewReason
+from flipcrate.orders.models import Order, OrderEmail, OrderKey
 from flipcrate.orders.rebuild import rebuild_orders
 from flipcrate.packages.notices import apply_carrier_notices
 from flipcrate.parsing.results import EmailKind
@@ -27,9 +27,7 @@ def apply_source_emails(*, team: Team, source_emails: Sequence[SourceEmail]) -> 
 
     package_ids = apply_carrier_notices(team=team, source_emails=emails)
     # A notice can tell which package an ambiguous delivery email was not about.
-    ambiguous_orders = team.orders.filter(
-        package_links__package__in=package_ids, review_reasons__contains=[ReviewReason.DELIVERY]
-    )
+    ambiguous_orders = team.orders.filter(packages__in=package_ids, has_ambiguous_delivery=True)
     rebuild_orders(team=team, order_ids=set(ambiguous_orders.values_list("id", flat=True)))
 
 

@@ -98,6 +98,8 @@ class Order(DerivedModel):
     is_manual = models.BooleanField(default=False)
     # The shipping emails list fewer units than were ordered.
     has_unshipped_units = models.BooleanField(default=False)
+    # A delivery email fits several open packages.
+    has_ambiguous_delivery = models.BooleanField(default=False)
     alerted_cancellation_count = models.PositiveIntegerField(default=0)
     # The user undid the cancellations in emails sent up to this time.
     cancellations_undone_until = models.DateTimeField(null=True, blank=True)

@@ -31,7 +31,10 @@ def refresh_order_progress(*, team: Team, order_ids: Collection[UUID]) -> None:
         has_kept_units = reconcile_lots(
             team=team, order=order, used_lot_ids=used_lot_ids, writes=writes
         )
-        findings = {ReviewReason.SOLD_ITEMS: has_kept_units}
+        findings = {
+            ReviewReason.DELIVERY: order.has_ambiguous_delivery and not order.delivered_at,
+            ReviewReason.SOLD_ITEMS: has_kept_units,
+        }
         assign_review_reasons(order=order, findings=findings, writes=writes)
     writes.flush_writes()
 

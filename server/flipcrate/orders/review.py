@@ -22,6 +22,5 @@ def assign_review_reasons(
 def is_relevant(reason: ReviewReason, order: Order) -> bool:
     if order.canceled_at:
         return reason == ReviewReason.SOLD_ITEMS
-    if reason in (ReviewReason.AMOUNTS, ReviewReason.NO_CONFIRMATION):
-        return not order.is_personal
-    return reason != ReviewReason.DELIVERY or not order.delivered_at
+    concerns_cost = reason in (ReviewReason.AMOUNTS, ReviewReason.NO_CONFIRMATION)
+    return not (concerns_cost and order.is_personal)

@@ -94,6 +94,15 @@ def test_delivery_that_fits_two_open_packages_delivers_neither_and_needs_review(
     assert team.orders.get().needs_review
 
 
+def test_second_package_read_late_makes_the_delivery_ambiguous(team):
+    scan_emails(team, build_confirmation(), build_shipping(), build_delivery())
+
+    scan_emails(team, build_shipping(day=2, numbers=[SECOND_NUMBER]))
+
+    order = team.orders.get()
+    assert (order.status, order.needs_review) == ("shipped", True)
+
+
 def test_earlier_carrier_delivery_leaves_one_open_package_for_the_delivery_email(team):
     scan_two_packages_of_unknown_contents(team)
     scan_emails(team, build_delivery(day=5))
