@@ -92,13 +92,17 @@ export function listNewCancellations(database, limit) {
     );
 }
 
-export async function listOrderIds(database, filter) {
+/** Returns { id, status, isPersonal } for every order that matches `filter`. */
+export async function listOrderStates(database, filter) {
     const { sql, parameters } = await buildOrderCondition(database, filter);
-    const rows = await database.execute(
-        `SELECT id FROM orders WHERE ${sql}`,
+    return database.execute(
+        `SELECT id, status, isPersonal FROM orders WHERE ${sql}`,
         parameters,
     );
-    return rows.map(row => row.id);
+}
+
+export async function listOrderIds(database, filter) {
+    return (await listOrderStates(database, filter)).map(order => order.id);
 }
 
 export async function countOrders(database, filter) {

@@ -40,6 +40,12 @@ export function calculateTotal({ items, tax, shipping, discount }) {
         : subtotal + (tax ?? 0) + (shipping ?? 0) - (discount ?? 0);
 }
 
+/** Returns the part of the total that no line explains, or 0 if either side is unknown. */
+function calculateUnlistedAmount(order) {
+    const sum = calculateTotal(order);
+    return sum === null || order.total === null ? 0 : order.total - sum;
+}
+
 /** Returns the breakdown of the total as { label, cents, isTotal? }. Unknown cents are null. */
 export function listCostLines(order) {
     const { items, tax, shipping, discount, giftCard } = order;
@@ -51,6 +57,9 @@ export function listCostLines(order) {
     // Retailers often print a discount that their line prices already include.
     const isDiscountInPrices =
         calculateTotal({ ...order, discount: 0 }) === order.total;
+    const unlistedAmount = isDiscountInPrices
+        ? 0
+        : calculateUnlistedAmount(order);
     return [
         items.length > 0 && {
             label: formatCount(countUnits(items), "item"),
@@ -60,6 +69,10 @@ export function listCostLines(order) {
             !isDiscountInPrices && { label: "Discount", cents: -discount },
         tax !== null && { label: "Tax", cents: tax },
         shipping > 0 && { label: "Shipping", cents: shipping },
+        unlistedAmount !== 0 && {
+            label: "Not itemized",
+            cents: unlistedAmount,
+        },
         { label: "Total", cents: order.total, isTotal: true },
         canceledItems.length > 0 && {
             label: `Includes ${formatCount(countUnits(canceledItems), "canceled item")}`,

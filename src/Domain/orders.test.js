@@ -32,3 +32,12 @@ test("a discount that the prices already include is not subtracted again", () =>
         "You saved",
     ]);
 });
+
+test("the part of the total that no line explains gets its own line", () => {
+    const order = buildOrder({ items: [buildOrderItem()], total: 140_63 });
+
+    expect(listCostLines(order)).toContainEqual({
+        label: "Not itemized",
+        cents: 10_00,
+    });
+});

@@ -1,12 +1,8 @@
+import { buildOrderLinkTable } from "./orderLinks";
 import { buildRefreshTriggers } from "./triggers";
 
 const REMOVE_DOCUMENT = `INSERT INTO orderSearch (orderSearch, rowid, searchDocument)
     SELECT 'delete', old.rowNumber, old.searchDocument WHERE old.searchDocument IS NOT NULL;`;
-
-const LINK_EMAIL = `INSERT INTO orderEmails (orderId, sourceEmailId)
-    SELECT DISTINCT value, new.id FROM json_each(new.orderIds);`;
-const UNLINK_EMAIL = `DELETE FROM orderEmails
-    WHERE orderId IN (SELECT value FROM json_each(old.orderIds)) AND sourceEmailId = old.id;`;
 
 export default [
     // `rowNumber` is the integer key that FTS5 needs; an implicit rowid can change in a VACUUM.
@@ -115,19 +111,11 @@ export default [
         needsReview INTEGER
     )`,
     "CREATE INDEX sourceEmailsToReview ON sourceEmails (reviewReason, receivedAt, id) WHERE needsReview",
-    // An index of `orderIds`, which finds an order's emails.
-    `CREATE TABLE orderEmails (
-        orderId TEXT,
-        sourceEmailId TEXT,
-        PRIMARY KEY (orderId, sourceEmailId)
-    ) WITHOUT ROWID`,
-    `CREATE TRIGGER sourceEmailInserted AFTER INSERT ON sourceEmails
-        BEGIN ${LINK_EMAIL} END`,
-    `CREATE TRIGGER sourceEmailOrdersUpdated AFTER UPDATE ON sourceEmails
-        WHEN old.orderIds IS NOT new.orderIds
-        BEGIN ${UNLINK_EMAIL} ${LINK_EMAIL} END`,
-    `CREATE TRIGGER sourceEmailDeleted AFTER DELETE ON sourceEmails
-        BEGIN ${UNLINK_EMAIL} END`,
+    ...buildOrderLinkTable({
+        table: "orderEmails",
+        source: "sourceEmails",
+        idColumn: "sourceEmailId",
+    }),
 
     "CREATE TABLE retailerRules (id TEXT PRIMARY KEY, retailer TEXT, retailerKey TEXT)",
 ];

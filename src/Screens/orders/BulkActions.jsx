@@ -5,32 +5,31 @@ import Tag from "lucide-react-native/icons/tag";
 import UserRound from "lucide-react-native/icons/user-round";
 import { StyleSheet, View } from "react-native";
 import Button from "../../Components/Button";
-import { useSheet } from "../../Components/sheets/useSheet";
 import { radii, spacing } from "../../Config/tokens";
 import { useLocalQuery } from "../../Database/hooks";
-import { listOrderSummaries } from "../../Database/orders";
-import { ORDER_ACTIONS } from "./orderActions";
-import OrderActionSheet from "./OrderActionSheet";
+import { listOrderStates } from "../../Database/orders";
+import { ORDER_ACTIONS, useOrderAction } from "./orderActions";
+import OrderConfirmSheet from "./OrderConfirmSheet";
 
 /** Applies `action` to `orders`, which are the selected ones that it would change. */
 const BulkAction = ({ action, orders, onDone, ...buttonProps }) => {
-    const sheet = useSheet();
+    const { openSheet, isPending, sheetProps } = useOrderAction(
+        action,
+        orders.map(order => order.id),
+        onDone,
+    );
     return (
         <>
             <Button
                 isCompact
                 variant={action.isDestructive ? "destructive" : "tonal"}
                 isDisabled={orders.length === 0}
-                onPress={sheet.open}
+                isLoading={isPending}
+                onPress={openSheet}
                 style={styles.button}
                 {...buttonProps}
             />
-            <OrderActionSheet
-                {...sheet.props}
-                action={action}
-                orderIds={orders.map(order => order.id)}
-                onDone={onDone}
-            />
+            <OrderConfirmSheet {...sheetProps} />
         </>
     );
 };
@@ -38,7 +37,7 @@ const BulkAction = ({ action, orders, onDone, ...buttonProps }) => {
 const BulkActions = ({ orderIds, onDone }) => {
     const { data: orders = [] } = useLocalQuery(
         ["selectedOrders", orderIds],
-        database => listOrderSummaries(database, orderIds),
+        database => listOrderStates(database, { orderIds }),
         { placeholderData: keepPreviousData },
     );
     const isAllPersonal =

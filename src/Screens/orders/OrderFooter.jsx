@@ -8,12 +8,14 @@ import { showToast } from "../../Components/toasts";
 import { useLocalMutation } from "../../Database/hooks";
 import { revertOrderStatus } from "../../Database/orderEdits";
 import InventorySheet from "./InventorySheet";
-import { ORDER_ACTIONS } from "./orderActions";
-import OrderActionSheet from "./OrderActionSheet";
+import { ORDER_ACTIONS, useOrderAction } from "./orderActions";
+import OrderConfirmSheet from "./OrderConfirmSheet";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 const OrderFooter = ({ order, lots }) => {
+    const hasIcons = !useIsNarrowScreen();
     const inventorySheet = useSheet();
-    const cancellationSheet = useSheet();
+    const cancellation = useOrderAction(ORDER_ACTIONS.canceled, [order.id]);
     const reversal = useLocalMutation(revertOrderStatus, {
         onSuccess: () => showToast("Order restored"),
     });
@@ -24,7 +26,7 @@ const OrderFooter = ({ order, lots }) => {
                 <Button
                     isCompact
                     variant="tonal"
-                    icon={PackagePlus}
+                    icon={hasIcons && PackagePlus}
                     label="Add to inventory"
                     onPress={inventorySheet.open}
                 />
@@ -32,7 +34,7 @@ const OrderFooter = ({ order, lots }) => {
                     <Button
                         isCompact
                         variant="tonal"
-                        icon={Undo}
+                        icon={hasIcons && Undo}
                         label="Undo cancel"
                         onPress={() => reversal.mutate(order)}
                     />
@@ -40,9 +42,9 @@ const OrderFooter = ({ order, lots }) => {
                     <Button
                         isCompact
                         variant="destructive"
-                        icon={CircleX}
+                        icon={hasIcons && CircleX}
                         label="Mark canceled"
-                        onPress={cancellationSheet.open}
+                        onPress={cancellation.openSheet}
                     />
                 )}
             </ButtonRow>
@@ -51,11 +53,7 @@ const OrderFooter = ({ order, lots }) => {
                 order={order}
                 lots={lots}
             />
-            <OrderActionSheet
-                {...cancellationSheet.props}
-                action={ORDER_ACTIONS.canceled}
-                orderIds={[order.id]}
-            />
+            <OrderConfirmSheet {...cancellation.sheetProps} />
         </>
     );
 };

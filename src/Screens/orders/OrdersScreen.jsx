@@ -9,6 +9,7 @@ import { useNewCancellationCount } from "./CancellationsBadge";
 import MonthFilter from "./MonthFilter";
 import OrderBrowser from "./OrderBrowser";
 import OrdersEmptyState from "./OrdersEmptyState";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 import { useOrdersFilter } from "./useOrdersFilter";
 
 const CancellationsNotice = ({ isFiltered, setCriteria }) => {
@@ -38,6 +39,9 @@ const CancellationsNotice = ({ isFiltered, setCriteria }) => {
 };
 
 const OrdersScreen = ({ route }) => {
+    const placeholder = useIsNarrowScreen()
+        ? "Order #, item, amount"
+        : "Order #, item, address, amount";
     const { criteria, setCriteria, updateCriteria, filter } = useOrdersFilter(
         route.params,
     );
@@ -51,7 +55,7 @@ const OrdersScreen = ({ route }) => {
             header={
                 <SearchField
                     label="Search orders"
-                    placeholder="Order #, item, address, amount"
+                    placeholder={placeholder}
                     value={criteria.searchText ?? ""}
                     onChangeText={searchText => updateCriteria({ searchText })}
                     trailing={

@@ -3,13 +3,12 @@ import UserRound from "lucide-react-native/icons/user-round";
 import IconTile from "../../Components/IconTile";
 import ListRow from "../../Components/ListRow";
 import RowGroup from "../../Components/RowGroup";
-import { useSheet } from "../../Components/sheets/useSheet";
 import Toggle from "../../Components/Toggle";
 import { useLocalMutation } from "../../Database/hooks";
 import { updateOrders } from "../../Database/orderEdits";
 import { setRetailerPersonal } from "../../Database/retailerRules";
-import { ORDER_ACTIONS } from "./orderActions";
-import OrderActionSheet from "./OrderActionSheet";
+import { ORDER_ACTIONS, useOrderAction } from "./orderActions";
+import OrderConfirmSheet from "./OrderConfirmSheet";
 
 const ToggleRow = ({ icon, title, subtitle, ...toggleProps }) => (
     <ListRow
@@ -23,7 +22,7 @@ const ToggleRow = ({ icon, title, subtitle, ...toggleProps }) => (
 
 const PersonalCard = ({ order, hasRetailerRule }) => {
     const { id, retailer, isPersonal } = order;
-    const sheet = useSheet();
+    const personalAction = useOrderAction(ORDER_ACTIONS.personal, [id]);
     const orderUpdate = useLocalMutation(updateOrders);
     const ruleUpdate = useLocalMutation(setRetailerPersonal);
     const markForResale = () =>
@@ -37,7 +36,9 @@ const PersonalCard = ({ order, hasRetailerRule }) => {
                     title="Personal order"
                     subtitle="Tracked, but left out of inventory, drops and taxes"
                     isOn={isPersonal}
-                    onChange={isPersonal ? markForResale : sheet.open}
+                    onChange={
+                        isPersonal ? markForResale : personalAction.openSheet
+                    }
                 />
                 {(isPersonal || hasRetailerRule) && (
                     <ToggleRow
@@ -51,11 +52,7 @@ const PersonalCard = ({ order, hasRetailerRule }) => {
                     />
                 )}
             </RowGroup>
-            <OrderActionSheet
-                {...sheet.props}
-                action={ORDER_ACTIONS.personal}
-                orderIds={[id]}
-            />
+            <OrderConfirmSheet {...personalAction.sheetProps} />
         </>
     );
 };

@@ -1,3 +1,9 @@
+import { useSheet } from "../../Components/sheets/useSheet";
+import { showToast } from "../../Components/toasts";
+import { useLocalMutation } from "../../Database/hooks";
+import { updateOrders } from "../../Database/orderEdits";
+import { formatCount } from "../../Domain/text";
+
 // What the user can do to one order or to many. `removesLots` means that unsold units leave inventory.
 export const ORDER_ACTIONS = {
     personal: {
@@ -27,3 +33,40 @@ export const ORDER_ACTIONS = {
         isDestructive: true,
     },
 };
+
+/**
+ * Applies one of ORDER_ACTIONS to `orderIds` after the user confirms it.
+ * Spread `sheetProps` onto an OrderConfirmSheet, and call `openSheet` to ask.
+ */
+export function useOrderAction(action, orderIds, onDone) {
+    const { resultLabel, fields, message, removesLots, isDestructive } = action;
+    const sheet = useSheet();
+    const update = useLocalMutation(updateOrders, {
+        onSuccess: (result, variables) => {
+            showToast(
+                `${formatCount(variables.orderIds.length, "order")} marked ${resultLabel}`,
+            );
+            onDone?.();
+        },
+    });
+    const subject =
+        orderIds.length === 1
+            ? "this order"
+            : formatCount(orderIds.length, "order");
+
+    return {
+        openSheet: sheet.open,
+        isPending: update.isPending,
+        sheetProps: {
+            ...sheet.props,
+            orderIds,
+            removesLots,
+            title: `Mark ${subject} ${resultLabel}?`,
+            message,
+            cancelLabel: "Not now",
+            confirmLabel: `Mark ${resultLabel}`,
+            confirmVariant: isDestructive ? "destructive" : "primary",
+            onConfirm: () => update.mutate({ orderIds, ...fields }),
+        },
+    };
+}
