@@ -4,6 +4,7 @@ import { useApiRequest } from "../../Api/hooks";
 import { scanOlderMail } from "../../Api/inboxes";
 import Banner from "../../Components/Banner";
 import Card from "../../Components/Card";
+import ChipRow from "../../Components/ChipRow";
 import ChipField from "../../Components/forms/ChipField";
 import DateField from "../../Components/forms/DateField";
 import FormScreen from "../../Components/forms/FormScreen";
@@ -78,16 +79,17 @@ const OlderMailScreen = ({ route }) => {
                     />
                 </Card>
             )}
-            <ChipField
-                name="since"
-                label="Go back through"
-                options={startOptions}
-            />
             <DateField
                 name="since"
                 label="Start date"
                 formatValue={formatDay}
-                hint="For last year’s taxes, or an old preorder."
+            />
+            <ChipRow
+                options={startOptions}
+                value={form.watch("since")}
+                onChange={day =>
+                    form.setValue("since", day, { shouldValidate: true })
+                }
             />
             {scannableIds.length > 1 && (
                 <ChipField
@@ -104,6 +106,7 @@ const OlderMailScreen = ({ route }) => {
             )}
             <Banner
                 icon={Clock}
+                title="For last year’s taxes, or an old preorder"
                 message="The scan keeps going when you close the app, and old mail never sends you alerts."
             />
         </FormScreen>

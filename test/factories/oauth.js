@@ -1,0 +1,6 @@
+export function buildStartedFlow() {
+    return {
+        authorizationUrl: "https://accounts.example.com/consent",
+        flowSecret: "secret-1",
+    };
+}
