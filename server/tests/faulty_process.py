@@ -14,7 +14,7 @@ def scan_until_killed(inbox_id, email_count):
     """Die inside the transaction that stores more than `email_count` emails."""
     django.setup()
     from flipcrate.inboxes.models import Inbox
-    from flipcrate.inboxes.scanning import storage
+    from flipcrate.inboxes.scanning import scanner, storage
     from tests.mail import scan_inbox
 
     apply_source_emails = storage.apply_source_emails
@@ -24,6 +24,7 @@ def scan_until_killed(inbox_id, email_count):
         if team.source_emails.count() > int(email_count):
             signal.raise_signal(signal.SIGKILL)
 
+    scanner.EMAILS_PER_TRANSACTION = 7
     storage.apply_source_emails = apply_then_die
     scan_inbox(Inbox.objects.get(id=inbox_id))
 

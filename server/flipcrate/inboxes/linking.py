@@ -1,5 +1,6 @@
 """Links a mailbox to a team, or reconnects one that is linked already."""
 
+from collections.abc import Mapping
 from dataclasses import replace
 
 from flipcrate.api.errors import RequestError
@@ -100,7 +101,7 @@ def prepare_first_scan(inbox: Inbox) -> None:
     inbox.backfills.create(since=inbox.scanned_since)
 
 
-def replace_connection(*, inbox: Inbox, connection_fields: dict[str, object]) -> None:
+def replace_connection(*, inbox: Inbox, connection_fields: Mapping[str, object]) -> None:
     release_lease(inbox)
     previous_credential = inbox.credential_ref
     changed_names = inbox.update_fields(**connection_fields)

@@ -1,6 +1,9 @@
 """What a scan stores, on the fake mailbox."""
 
+from unittest.mock import Mock
+
 import pytest
+from django.db import ProgrammingError
 
 from flipcrate.inboxes import scheduling
 from flipcrate.inboxes.models import InboxStatus, ReviewState
@@ -22,7 +25,8 @@ from tests.mail import (
 
 DMARC_PASSED = {"Authentication-Results": "mx.example.com; dmarc=pass header.from=target.com"}
 DMARC_FAILED = {"Authentication-Results": "mx.example.com; dmarc=fail header.from=target.com"}
-UNLISTED_STORE = "Corner Cards"
+UNLISTED_SENDER = {"From": "Corner Cards <maya@cornercards.com>"}
+VAGUE_HEADERS = {**UNLISTED_SENDER, "Subject": "Hello Jordan"}
 
 
 def list_kinds(team):
@@ -135,11 +139,27 @@ def test_ingestion_error_affects_one_message_and_logs_no_mail(team, monkeypatch,
     assert "Prismatic" not in caplog.text
 
 
+@pytest.mark.parametrize(
+    ("error_class", "expected_status"),
+    [(ValueError, InboxStatus.ACTIVE), (ProgrammingError, InboxStatus.ERROR)],
+)
+def test_rescan_recovers_mail_that_failed_to_apply(team, monkeypatch, error_class, expected_status):
+    add_fake_messages(build_message())
+    with monkeypatch.context() as patch:
+        patch.setattr(storage, "apply_source_emails", Mock(side_effect=error_class))
+        inbox = scan_inbox(link_account(team))
+    assert inbox.status == expected_status
+
+    scan_inbox(rescan_inbox(team=team, inbox_id=inbox.id))
+
+    assert list_order_indexes(team) == [0]
+
+
 def test_learned_senders_earlier_mail_is_read_again(team):
-    add_fake_messages(build_message(0, sender=UNLISTED_STORE, headers={"Subject": "Hello Jordan"}))
+    add_fake_messages(build_message(0, headers=VAGUE_HEADERS))
     inbox = scan_inbox(link_account(team))
     assert not team.source_emails.exists()
-    add_fake_messages(build_message(1, sender=UNLISTED_STORE))
+    add_fake_messages(build_message(1, headers=UNLISTED_SENDER))
 
     scan_inbox(inbox)
 
@@ -147,10 +167,10 @@ def test_learned_senders_earlier_mail_is_read_again(team):
 
 
 def test_sender_learned_in_one_inbox_applies_to_the_others(team):
-    add_fake_messages(build_message(0, sender=UNLISTED_STORE, headers={"Subject": "Hello Jordan"}))
+    add_fake_messages(build_message(0, headers=VAGUE_HEADERS))
     inbox = scan_inbox(link_account(team))
     other_inbox = scan_inbox(InboxFactory(team=team))
-    add_fake_messages(build_message(1, sender=UNLISTED_STORE), address=other_inbox.address)
+    add_fake_messages(build_message(1, headers=UNLISTED_SENDER), address=other_inbox.address)
     scan_inbox(other_inbox)
 
     scan_inbox(inbox)

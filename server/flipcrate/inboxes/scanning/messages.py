@@ -15,6 +15,8 @@ from flipcrate.parsing.results import PARSER_VERSION, EmailKind, ParsedEmail, Pa
 
 logger = logging.getLogger(__name__)
 
+MAX_MESSAGE_BYTES = 25 * 1024 * 1024
+
 
 @dataclass(frozen=True, kw_only=True)
 class ScannedEmail:
@@ -50,6 +52,9 @@ def select_candidates(
 def parse_message(
     *, message: MessageSummary, headers: ParsedHeaders, raw_message: bytes
 ) -> ScannedEmail:
+    # A provider may omit or understate `message.byte_count`.
+    if len(raw_message) > MAX_MESSAGE_BYTES:
+        return build_unknown_email(message=message, headers=headers)
     return ScannedEmail(
         message_id=get_message_id(headers=headers, content=raw_message),
         summary=message,

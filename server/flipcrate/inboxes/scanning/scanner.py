@@ -11,6 +11,7 @@ from flipcrate.inboxes.mailboxes.errors import CursorExpiredError
 from flipcrate.inboxes.models import Backfill, Inbox, InboxStatus, ScanState
 from flipcrate.inboxes.scanning.leases import Lease
 from flipcrate.inboxes.scanning.messages import (
+    MAX_MESSAGE_BYTES,
     ScannedEmail,
     build_unknown_email,
     parse_message,
@@ -19,9 +20,8 @@ from flipcrate.inboxes.scanning.messages import (
 from flipcrate.inboxes.scanning.senders import add_sender_backfills, get_learned_senders
 from flipcrate.inboxes.scanning.storage import store_emails
 
-MAX_MESSAGE_BYTES = 25 * 1024 * 1024
 # Bounds how long a scan holds the team lock, for which edits and other scans wait.
-EMAILS_PER_TRANSACTION = 25
+EMAILS_PER_TRANSACTION = 50
 
 
 class Scanner:

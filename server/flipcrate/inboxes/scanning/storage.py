@@ -1,15 +1,16 @@
 """Stores scanned emails and applies them to orders. Runs inside `lock_team`."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 import msgspec
-from django.db import InterfaceError, OperationalError, transaction
+from django.db import InterfaceError, OperationalError, ProgrammingError, transaction
 from django.db.models import F, Q
 
-from flipcrate.inboxes.models import Inbox, ReviewState, SourceEmail
-from flipcrate.inboxes.scanning.messages import ScannedEmail, build_unknown_email, log_message_error
+from flipcrate.inboxes.models import Inbox, ReviewState, ScanState, SourceEmail
+from flipcrate.inboxes.scanning.messages import ScannedEmail, log_message_error
 from flipcrate.orders.ingestion import apply_source_emails
-from flipcrate.parsing.results import PARSER_VERSION, Authentication, EmailKind
+from flipcrate.parsing.results import PARSER_VERSION, Authentication, EmailKind, ParsedEmail
 
 # What reading a stored message again replaces. The user's review decision stays.
 REPLACED_FIELDS = [
@@ -31,7 +32,8 @@ def store_emails(*, inbox: Inbox, emails: Sequence[ScannedEmail]) -> None:
         with transaction.atomic():
             source_emails = save_source_emails(inbox=inbox, emails=emails)
             apply_source_emails(team=inbox.team, source_emails=source_emails)
-    except (InterfaceError, OperationalError):
+    except (InterfaceError, OperationalError, ProgrammingError):
+        # The database or its schema is at fault, so the scan fails and later resumes here.
         raise
     except Exception as error:
         if len(emails) > 1:
@@ -42,10 +44,14 @@ def store_emails(*, inbox: Inbox, emails: Sequence[ScannedEmail]) -> None:
 
 
 def store_failed_email(*, inbox: Inbox, email: ScannedEmail, error: Exception) -> None:
+    """Store `email` as unknown, under parser version 0 so that a manual rescan retries it."""
     log_message_error(message=email.summary, error=error)
-    if email.parsed.kind != EmailKind.UNKNOWN:
-        unknown_email = build_unknown_email(message=email.summary, headers=email.parsed.headers)
-        store_emails(inbox=inbox, emails=[unknown_email])
+    ScanState.objects.filter(inbox=inbox).update(parser_version=0)
+    stored_rows = inbox.source_emails.filter(message_id=email.message_id)
+    if email.parsed.kind != EmailKind.UNKNOWN and not stored_rows.exists():
+        unknown = ParsedEmail(kind=EmailKind.UNKNOWN, headers=email.parsed.headers)
+        store_emails(inbox=inbox, emails=[replace(email, parsed=unknown)])
+        stored_rows.update(parser_version=0)
 
 
 def save_source_emails(*, inbox: Inbox, emails: Sequence[ScannedEmail]) -> list[SourceEmail]:
