@@ -16,11 +16,11 @@ const SORT_ORDER =
     "isAvailable DESC, lastPurchasedOn DESC, products.productKey DESC";
 
 /** A product takes its title from its newest lot, preferring one that was not merged into it. */
-function selectProducts(database, condition, parameters) {
+function selectProducts(database, keysQuery, parameters) {
     return database.execute(
         `SELECT products.*, products.productKey AS id, lots.id AS inventoryItemId,
             lots.title, lots.variant, lots.hasReturns, orders.retailer
-        FROM (SELECT * FROM products WHERE ${condition}) AS products
+        FROM (${keysQuery}) CROSS JOIN products USING (productKey)
         JOIN lots ON lots.id = coalesce(
             (
                 SELECT id FROM inventoryItems WHERE titleKey = products.productKey
@@ -73,7 +73,8 @@ export function searchProducts(
     ].filter(Boolean);
     return selectProducts(
         database,
-        `${clauses.map(clause => clause.sql).join(" AND ")} ORDER BY ${SORT_ORDER} LIMIT ${PAGE_SIZE}`,
+        `SELECT productKey FROM products WHERE ${clauses.map(clause => clause.sql).join(" AND ")}
+        ORDER BY ${SORT_ORDER} LIMIT ${PAGE_SIZE}`,
         clauses.flatMap(clause => clause.parameters),
     );
 }
@@ -81,7 +82,7 @@ export function searchProducts(
 export function listProducts(database, productKeys) {
     return selectProducts(
         database,
-        "productKey IN (SELECT value FROM json_each(?))",
+        "SELECT DISTINCT value AS productKey FROM json_each(?)",
         [JSON.stringify(productKeys)],
     );
 }

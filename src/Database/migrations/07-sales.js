@@ -1,4 +1,4 @@
-// Triggers derive, in this order: lotMovements → ledgerEntries → ledgerDays and ledgerProducts.
+// Triggers add sales and restocks to lotMovements, and derive ledgerEntries → ledgerDays and ledgerProducts.
 import {
     buildRefresh,
     buildRefreshTriggers,
@@ -58,11 +58,11 @@ const movementViews = [
     FROM refunds JOIN sales ON sales.id = saleId, json_each(restocks)`,
 ];
 
-/** The cost of the units that the entry `entryId` moved, or null if one of its lots has none. */
-const buildCost = entryId => `(
-    SELECT iif(count(unitCost) = count(*), coalesce(sum(lotMovements.quantity * unitCost), 0), NULL)
-    FROM lotMovements LEFT JOIN inventoryItems ON inventoryItems.id = lotMovements.inventoryItemId
-    WHERE entryId = ${entryId}
+/** The cost of the units in the JSON `column`, or null if one of their lots has none. */
+const buildCost = column => `(
+    SELECT iif(count(unitCost) = count(*), coalesce(sum((value ->> 'quantity') * unitCost), 0), NULL)
+    FROM json_each(${column})
+    LEFT JOIN inventoryItems ON inventoryItems.id = value ->> 'inventoryItemId'
 )`;
 
 const PRODUCT_KEY =
@@ -91,14 +91,14 @@ const ledgerEntries = [
     "CREATE INDEX ledgerEntriesNeedingCost ON ledgerEntries (kind, day, createdAt, id) WHERE needsCost",
     `CREATE VIEW saleEntries AS
     SELECT id, 'sale', soldAt, createdAt, id AS saleId, inventoryItemId, ${PRODUCT_KEY},
-        quantity, price, fees, shippingCost, ${buildCost("sales.id")}
+        quantity, price, fees, shippingCost, ${buildCost("allocations")}
     FROM sales WHERE price IS NOT NULL`,
     // A sale that needs a cost is left out of profit, and so are its refunds.
     `CREATE VIEW refundEntries AS
     SELECT refunds.id, 'refund', refundedOn, refunds.createdAt, saleId, inventoryItemId, ${PRODUCT_KEY},
-        (SELECT coalesce(sum(quantity), 0) FROM lotMovements WHERE entryId = refunds.id),
+        -(SELECT coalesce(sum(value ->> 'quantity'), 0) FROM json_each(restocks)),
         -amount, -returnedFees, 0,
-        iif(${buildCost("sales.id")} IS NULL, NULL, ${buildCost("refunds.id")})
+        iif(${buildCost("allocations")} IS NULL, NULL, -${buildCost("restocks")})
     FROM refunds JOIN sales ON sales.id = saleId`,
     `CREATE VIEW adjustmentEntries AS
     SELECT id, kind, adjustedOn, '', NULL, inventoryItemId, ${PRODUCT_KEY},
@@ -107,54 +107,78 @@ const ledgerEntries = [
     FROM inventoryAdjustments`,
 ];
 
-/** Returns the statements that refresh the ledger entries that moved units of `lotIds`. */
-function buildLotEntriesRefresh(lotIds) {
-    const condition = `id IN (SELECT entryId FROM lotMovements WHERE inventoryItemId IN (${lotIds}))`;
-    return buildRefresh(
-        "ledgerEntries",
-        ["saleEntries", "refundEntries", "adjustmentEntries"],
-        condition,
-    );
+/** Refreshes the entries that moved units of the lots `selectLotIds(row)`, and their refunds. */
+function buildLotTriggers(source, selectLotIds) {
+    const selectEntryIds = row =>
+        `SELECT entryId FROM lotMovements WHERE inventoryItemId IN (${selectLotIds(row)})`;
+    return buildRefreshTriggers({
+        source,
+        target: "ledgerEntries",
+        buildCondition: row => `EXISTS (${selectEntryIds(row)})`,
+        buildStatements: row => [
+            ...buildRefresh(
+                "ledgerEntries",
+                ["saleEntries", "refundEntries", "adjustmentEntries"],
+                `id IN (${selectEntryIds(row)})`,
+            ),
+            ...buildRefresh(
+                "ledgerEntries",
+                ["refundEntries"],
+                `id IN (SELECT id FROM refunds WHERE saleId IN (${selectEntryIds(row)}))`,
+            ),
+        ],
+    });
 }
 
-function buildRefundsRefresh(refundIds) {
+/** Refreshes the movements and entries of the sales or refunds `ids`. */
+function buildEntryRefresh(kind, ids) {
     return [
         ...buildRefresh(
             "lotMovements",
-            ["refundMovements"],
-            `entryId IN (${refundIds})`,
+            [`${kind}Movements`],
+            `entryId IN (${ids})`,
         ),
-        ...buildRefresh(
-            "ledgerEntries",
-            ["refundEntries"],
-            `id IN (${refundIds})`,
-        ),
+        ...buildRefresh("ledgerEntries", [`${kind}Entries`], `id IN (${ids})`),
     ];
 }
 
-const ledgerTriggers = Object.entries({
-    sales: row => [
-        ...buildRefresh(
-            "lotMovements",
-            ["saleMovements"],
-            `entryId = ${row}.id`,
-        ),
-        ...buildRefresh("ledgerEntries", ["saleEntries"], `id = ${row}.id`),
-        ...buildRefundsRefresh(
-            `SELECT id FROM refunds WHERE saleId = ${row}.id`,
-        ),
-    ],
-    refunds: row => buildRefundsRefresh(`${row}.id`),
-    inventoryAdjustments: row =>
-        buildRefresh("ledgerEntries", ["adjustmentEntries"], `id = ${row}.id`),
-    inventoryItems: row => buildLotEntriesRefresh(`${row}.id`),
-    productAliases: row =>
-        buildLotEntriesRefresh(
-            `SELECT id FROM inventoryItems WHERE titleKey = ${row}.titleKey`,
-        ),
-}).flatMap(([source, buildStatements]) =>
-    buildRefreshTriggers({ source, target: "ledgerEntries", buildStatements }),
-);
+const selectRefundIds = sale =>
+    `SELECT id FROM refunds WHERE saleId = ${sale}.id`;
+
+const ledgerTriggers = [
+    ...buildRefreshTriggers({
+        source: "sales",
+        target: "saleEntries",
+        buildStatements: row => buildEntryRefresh("sale", `${row}.id`),
+    }),
+    ...buildRefreshTriggers({
+        source: "sales",
+        target: "refundEntries",
+        buildCondition: row => `EXISTS (${selectRefundIds(row)})`,
+        buildStatements: row =>
+            buildEntryRefresh("refund", selectRefundIds(row)),
+    }),
+    ...buildRefreshTriggers({
+        source: "refunds",
+        target: "refundEntries",
+        buildStatements: row => buildEntryRefresh("refund", `${row}.id`),
+    }),
+    ...buildRefreshTriggers({
+        source: "inventoryAdjustments",
+        target: "adjustmentEntries",
+        buildStatements: row =>
+            buildRefresh(
+                "ledgerEntries",
+                ["adjustmentEntries"],
+                `id = ${row}.id`,
+            ),
+    }),
+    ...buildLotTriggers("inventoryItems", row => `${row}.id`),
+    ...buildLotTriggers(
+        "productAliases",
+        row => `SELECT id FROM inventoryItems WHERE titleKey = ${row}.titleKey`,
+    ),
+];
 
 /** Entries that need a cost form groups of their own, whose `cost` is null. */
 function buildLedgerSums(target, groupColumns) {

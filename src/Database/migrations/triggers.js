@@ -1,7 +1,8 @@
 // Builds the triggers that keep derived tables current. In each callback, `row` is "NEW" or "OLD".
 
-function buildTrigger({ name, event, source, statements }) {
-    return `CREATE TRIGGER ${name} AFTER ${event} ON ${source} BEGIN ${statements.join(";")}; END`;
+function buildTrigger({ name, event, source, condition = "true", statements }) {
+    return `CREATE TRIGGER ${name} AFTER ${event} ON ${source} WHEN ${condition}
+        BEGIN ${statements.join(";")}; END`;
 }
 
 /** Returns the statements that replace the rows of `table` matching `condition` with those of `views`. */
@@ -15,14 +16,20 @@ export function buildRefresh(table, views, condition) {
     ];
 }
 
-/** Runs `buildStatements(row)` after each write to `source`. */
-export function buildRefreshTriggers({ source, target, buildStatements }) {
+/** Runs `buildStatements(row)` after each write to `source` that meets `buildCondition(row)`. */
+export function buildRefreshTriggers({
+    source,
+    target,
+    buildCondition,
+    buildStatements,
+}) {
     const rowsByEvent = { INSERT: "NEW", UPDATE: "NEW", DELETE: "OLD" };
     return Object.entries(rowsByEvent).map(([event, row]) =>
         buildTrigger({
             name: `${source}_${event}_${target}`,
             event,
             source,
+            condition: buildCondition?.(row),
             statements: buildStatements(row),
         }),
     );

@@ -104,7 +104,6 @@ const AdjustmentForm = ({ lot, adjustment, initialFields, sourceEmailId }) => {
     );
     useSuggestedAmount(form, {
         name: "recoveredAmount",
-        sourceNames: ["kind", "quantity"],
         suggestAmount: values => suggestRecoveredAmount(lot, values),
         isInitiallyTyped: Number.isInteger(initialFields.recoveredAmount),
     });

@@ -47,7 +47,12 @@ const LotSheet = ({ lot, onDeleted, onClose }) => {
             : setLotToDelete(lot);
 
     const stockActions = [
-        { label: "Mark sold", icon: Tag, onPress: () => openForm("LogSale") },
+        {
+            label: "Mark sold",
+            detail: "From this purchase only",
+            icon: Tag,
+            onPress: () => openForm("LogSale"),
+        },
         {
             label: "Mark returned",
             icon: Undo2,

@@ -19,7 +19,6 @@ const PlatformFields = ({ feeRules }) => {
 
     const isFeeTyped = useSuggestedAmount(form, {
         name: "fees",
-        sourceNames: ["price", "platform"],
         isInitiallyTyped: defaultValues.fees !== "",
         suggestAmount(values) {
             const rule = findFeeRule(feeRules, values.platform);

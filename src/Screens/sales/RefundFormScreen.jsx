@@ -84,7 +84,6 @@ const RefundForm = ({
     );
     const areFeesTyped = useSuggestedAmount(form, {
         name: "returnedFees",
-        sourceNames: ["amount"],
         suggestAmount: values =>
             prorateFees(refundable, parseAmountOrZero(values.amount)),
         isInitiallyTyped: initialFields.returnedFees !== undefined,
