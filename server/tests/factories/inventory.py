@@ -1,7 +1,9 @@
 from datetime import date
 from decimal import Decimal
 
-from flipcrate.inventory.models import InventoryItem
+import factory
+
+from flipcrate.inventory.models import AdjustmentKind, InventoryAdjustment, InventoryItem
 from tests.factories.base import SyncedFactory
 
 
@@ -13,3 +15,14 @@ class InventoryItemFactory(SyncedFactory):
 
     class Meta:
         model = InventoryItem
+
+
+class InventoryAdjustmentFactory(SyncedFactory):
+    inventory_item = factory.SubFactory(InventoryItemFactory, team=factory.SelfAttribute("..team"))
+    kind = AdjustmentKind.RETURN
+    quantity = 1
+    adjusted_on = date(2026, 11, 18)
+    recovered_amount = Decimal("8.00")
+
+    class Meta:
+        model = InventoryAdjustment
