@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { useServices } from "../Config/services";
 import { useLocalQuery } from "../Database/hooks";
 import { countInboxes } from "../Database/inboxes";
+import { navigationRef } from "../Routes/navigation";
 import { usePreferencesStore } from "../stores/preferencesStore";
 import { subscribeToForeground } from "../Sync/foreground";
 import { openTarget } from "./notifier";
@@ -33,13 +34,25 @@ export function useRequestNotifications() {
     }, [notifier, push, queryClient]);
 }
 
+function subscribeToNavigationReady(onReady) {
+    return navigationRef.addListener("ready", onReady);
+}
+
 /** Opens tapped notifications, and asks for permission once an inbox can raise alerts. */
 export function useNotifications() {
     const { push } = useServices();
     const requestNotifications = useRequestNotifications();
+    const isNavigationReady = useSyncExternalStore(
+        subscribeToNavigationReady,
+        navigationRef.isReady,
+    );
     const hasInbox = useLocalQuery(["inboxCount"], countInboxes).data > 0;
 
-    useEffect(() => push.onMessage(openTarget), [push]);
+    useEffect(() => {
+        if (isNavigationReady) {
+            return push.onMessage(openTarget);
+        }
+    }, [isNavigationReady, push]);
 
     useEffect(() => {
         if (hasInbox) {

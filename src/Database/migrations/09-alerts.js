@@ -40,8 +40,10 @@ export default [
     // Only an alert created since the previous sync is news, and the first sync has no previous one.
     // The day's margin covers the difference between the phone's clock and the server's.
     `CREATE TRIGGER alertInserted AFTER INSERT ON alerts
-        WHEN julianday(new.createdAt) > (SELECT julianday(lastSyncedAt, '-1 day') FROM syncState)
         BEGIN
-            INSERT INTO alertNotifications VALUES (new.id, 1) ON CONFLICT DO NOTHING;
+            INSERT INTO alertNotifications VALUES (new.id, EXISTS (
+                SELECT 1 FROM syncState
+                WHERE julianday(new.createdAt) > julianday(lastSyncedAt, '-1 day')
+            )) ON CONFLICT DO NOTHING;
         END`,
 ];

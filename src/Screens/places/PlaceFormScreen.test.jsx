@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { listMutations } from "../../../test/database";
+import { buildPackage } from "../../../test/factories/packages";
 import { buildPlace } from "../../../test/factories/places";
 import { fillField, pressButton, renderApp } from "../../../test/renderApp";
 
@@ -22,6 +23,25 @@ test("a new place appears in the list", async () => {
     await pressButton("Save place");
 
     expect(await screen.findByText("Garage")).toBeOnTheScreen();
+});
+
+test("a pasted address fills in the ZIP code", async () => {
+    await renderApp({ route: "PlaceForm" });
+
+    await fillField("Address", "1 Main St\nDublin, OH 43017-1234");
+
+    expect(screen.getByLabelText("ZIP code")).toHaveDisplayValue("43017");
+});
+
+test("a place counts its packages", async () => {
+    const packages = [buildPackage({ placeId: "place-1", eta: "2026-11-19" })];
+
+    await renderApp({
+        rows: { places: [buildPlace()], packages },
+        route: "Places",
+    });
+
+    expect(screen.getByText("1 arriving today")).toBeOnTheScreen();
 });
 
 test("saving queues only the edited field", async () => {
