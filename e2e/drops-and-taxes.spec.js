@@ -5,6 +5,12 @@ import {
     openOrder,
     signInWithMail,
 } from "./support/orders";
+import {
+    createLot,
+    expectFigure,
+    getPastDay,
+    openProduct,
+} from "./support/sales";
 import { expect, test } from "./support/test";
 
 test.describe("three orders of one product", () => {
@@ -73,4 +79,90 @@ test("a personal order, and its retailer's next one, stay out of inventory", asy
     await expect(phone.getText("Target …0001 · Personal")).toBeVisible();
     expect(await account.listRows("inventoryItems")).toEqual([]);
     expect(await account.listRows("packages")).toHaveLength(1);
+});
+
+test("a refund counts in its own month and restocks the unit", async ({
+    phone,
+}) => {
+    const account = await phone.signIn();
+    const { id: inventoryItemId } = await createLot(account);
+    await account.createRow("sales", {
+        inventoryItemId,
+        quantity: 1,
+        allocations: [{ inventoryItemId, quantity: 1 }],
+        price: "30.00",
+        platform: "eBay",
+        fees: "4.00",
+        shippingCost: "5.00",
+        soldAt: getPastDay(35),
+    });
+    await phone.openTab("Sales");
+    await phone.pressButton(/payout/);
+
+    await phone.pressButton("Log refund");
+    await phone.page.getByRole("switch", { name: "Put back in stock" }).click();
+    await phone.pressButton("Save refund");
+    await phone.pressButton("Back");
+
+    await expect(phone.getButton(/payout.*\+\$11\.00/)).toBeVisible();
+    await expectFigure(phone, "Sales profit", "−$16.00");
+    await phone.waitForSync();
+    expect(await account.listRows("refunds")).toMatchObject([
+        {
+            amount: "30.00",
+            returnedFees: "4.00",
+            restocks: [{ inventoryItemId, quantity: 1 }],
+        },
+    ]);
+});
+
+test("the unrecovered cost of a return reaches this month’s profit", async ({
+    phone,
+}) => {
+    const account = await phone.signIn();
+    await createLot(account);
+    await openProduct(phone);
+
+    await phone.pressButton(/^No linked order/);
+    await phone.pressButton("Mark returned");
+    await phone.fillField("Recovered, total", "8");
+    await phone.pressButton("Save return");
+    await phone.pressButton("Back");
+
+    await expectFigure(phone, "Units in stock", "1");
+    await phone.openTab("Sales");
+    await expectFigure(phone, "Sales profit", "−$2.00");
+    await phone.waitForSync();
+    expect(await account.listRows("inventoryAdjustments")).toMatchObject([
+        { kind: "return", recoveredAmount: "8.00" },
+    ]);
+});
+
+test("an edited fee rule sets the break-even price and the estimate, but not a typed fee", async ({
+    phone,
+}) => {
+    const account = await phone.signIn();
+    await createLot(account);
+    await openProduct(phone);
+    await expectFigure(phone, "eBay", "$12.04");
+
+    await phone.pressButton("Edit fees");
+    await phone.pressButton(/^eBay/);
+    await phone.fillField("Percent of price", "20");
+    await phone.pressButton("Save estimate");
+    await phone.pressButton("Back");
+    await expectFigure(phone, "eBay", "$13.00");
+
+    await phone.pressButton("Mark sold");
+    await phone.fillField("Sale price, total", "100");
+    await expect(phone.getText("Estimate: 20% + $0.40")).toBeVisible();
+    await expectFigure(phone, "Payout", "$79.60");
+
+    await phone.fillField("Fees", "5");
+    await phone.fillField("Sale price, total", "200");
+    await expectFigure(phone, "Payout", "$195.00");
+    await phone.waitForSync();
+    expect(await account.listRows("feeRules")).toMatchObject([
+        { platform: "eBay", basisPoints: 2000 },
+    ]);
 });

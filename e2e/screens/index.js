@@ -1,8 +1,9 @@
 import { foundationScreens } from "./foundation";
 import { inboxScreens } from "./inboxes";
-import { packageScreens } from "./packages";
-import { teamScreens } from "./teams";
 import { orderScreens } from "./orders";
+import { packageScreens } from "./packages";
+import { salesScreens } from "./sales";
+import { teamScreens } from "./teams";
 
 /**
  * @typedef {object} Screen A screen or sheet that the screenshots and the screen checks visit.
@@ -23,6 +24,7 @@ export const screens = [
     ...inboxScreens,
     ...teamScreens,
     ...packageScreens,
+    ...salesScreens,
 ];
 
 export async function openScreen(

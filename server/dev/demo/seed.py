@@ -1,6 +1,7 @@
 from dev.demo.inboxes import seed_inboxes
 from dev.demo.orders import seed_order_mail, seed_orders
 from dev.demo.places import seed_places
+from dev.demo.sales import seed_sales
 from dev.demo.team import seed_members
 from dev.logins import DEMO_TIME_ZONE, OWNER_EMAIL
 from flipcrate.accounts.models import User
@@ -22,3 +23,4 @@ def seed_demo_team() -> None:
     seed_order_mail()
     seed_inboxes(team=team)
     seed_orders(team=team)
+    seed_sales(team=team)
