@@ -1,3 +1,4 @@
+from dev.demo.alerts import seed_alerts
 from dev.demo.inboxes import seed_inboxes
 from dev.demo.orders import seed_order_mail, seed_orders
 from dev.demo.places import seed_places
@@ -24,3 +25,4 @@ def seed_demo_team() -> None:
     seed_inboxes(team=team)
     seed_orders(team=team)
     seed_sales(team=team)
+    seed_alerts(team=team)
