@@ -15,9 +15,12 @@ const previewUrl =
 
 const chromiumPath =
     process.env.CHROMIUM_PATH ??
-    execSync("command -v chromium || command -v chromium-browser", {
-        encoding: "utf8",
-    }).trim();
+    execSync(
+        "command -v chromium-headless-shell || command -v chromium || command -v chromium-browser",
+        {
+            encoding: "utf8",
+        },
+    ).trim();
 
 const apiServer = {
     command: `poetry -C server run sh -c '
