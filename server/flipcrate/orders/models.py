@@ -55,9 +55,9 @@ class DerivedModel(SyncedModel):
         """Save `values`, protect them from later scans, and return the changed names."""
         return self.update_fields(**values, edited_fields=sorted({*self.edited_fields, *values}))
 
-    def discard_user_edits(self, *names: str) -> None:
-        """Let the next rebuild derive the fields `names` again."""
-        self.update_fields(edited_fields=sorted(set(self.edited_fields) - set(names)))
+    def discard_user_edits(self, **values: object) -> None:
+        """Reset fields to `values`, and let scans derive them again."""
+        self.update_fields(**values, edited_fields=sorted(set(self.edited_fields) - set(values)))
 
     def select_changes(self, values: dict[str, Any]) -> dict[str, Any]:
         """Return the `values` that differ from the row's."""

@@ -3,15 +3,13 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q
-
 from flipcrate.inboxes.models import Inbox, ReviewState, SourceEmail
 from flipcrate.inventory.models import InventoryItem
 from flipcrate.orders.deletion import delete_orders, filter_orders_without_emails
 from flipcrate.orders.ingestion import apply_source_emails
 from flipcrate.orders.keys import claim_order_key
 from flipcrate.orders.lots import delete_unused_lots
-from flipcrate.orders.models import Order, OrderItem, OrderStatus
+from flipcrate.orders.models import Order, OrderItem
 from flipcrate.orders.progress import refresh_order_progress
 from flipcrate.orders.rebuild import rebuild_order, rebuild_orders
 from flipcrate.orders.status import set_order_status
@@ -22,13 +20,8 @@ from flipcrate.teams.models import Team
 
 # The user sets these freely; they do not count as edits of what an email said.
 FLAG_NAMES = ("needs_review", "has_new_cancellation", "is_personal")
-# Bulk actions push hundreds of these at once. They need nothing from the order's emails.
-PROGRESS_CHANGES = {
-    ("status", OrderStatus.CANCELED),
-    ("status", OrderStatus.DELIVERED),
-    ("is_personal", True),
-    ("needs_review", False),
-}
+# Like a status change, these need nothing from the emails. Bulk actions push hundreds of them.
+PROGRESS_CHANGES = {("is_personal", True), ("needs_review", False)}
 
 
 def create_order(*, team: Team, order_id: UUID, fields: dict[str, Any]) -> None:
@@ -48,8 +41,8 @@ def update_order(*, team: Team, order: Order, fields: dict[str, Any]) -> None:
 
 
 def apply_order_changes(*, team: Team, order: Order, changes: dict[str, Any]) -> None:
-    needs_rebuild = order.status == OrderStatus.CANCELED or not changes.items() <= PROGRESS_CHANGES
     status = changes.pop("status", None)
+    needs_rebuild = not changes.items() <= PROGRESS_CHANGES
     order.update_fields(**{name: changes.pop(name) for name in FLAG_NAMES if name in changes})
     order.apply_user_edits(**changes)
     if changes.keys() & {"retailer", "order_number"}:
@@ -75,9 +68,7 @@ def delete_order(*, team: Team, order: Order) -> None:
 def delete_inbox_orders(*, inbox: Inbox) -> None:
     """Delete the emails of `inbox`, and the orders and packages that rest on them alone."""
     team = inbox.team
-    # An earlier removal of the same mailbox may have kept copies of its emails.
-    is_kept_copy = Q(inbox=None, message_id__in=inbox.source_emails.values("message_id"))
-    emails = team.source_emails.filter(Q(inbox=inbox) | is_kept_copy)
+    emails = inbox.source_emails.all()
     order_ids = set(team.orders.filter(source_emails__in=emails).values_list("id", flat=True))
     packages = team.packages.filter(events__source_email__in=emails)
     package_ids = set(packages.values_list("id", flat=True))

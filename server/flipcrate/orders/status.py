@@ -11,17 +11,17 @@ from flipcrate.teams.models import Team
 
 
 def set_order_status(*, team: Team, order: Order, status: str) -> None:
-    """Record the change from `order.status` to `status`. The caller then derives the order."""
+    """Record the change from `order.status` to `status`. The caller refreshes its progress."""
     now = timezone.now()
     if status == OrderStatus.CANCELED:
         order.apply_user_edits(canceled_at=now)
     elif order.status == OrderStatus.CANCELED:
         undo_cancellation(team=team, order=order)
     elif order.status == OrderStatus.DELIVERED:
-        order.discard_user_edits("delivered_at")
+        order.discard_user_edits(delivered_at=None)
         move_packages(team=team, order=order, status=TrackingStatus.IN_TRANSIT)
     elif status == OrderStatus.CONFIRMED and "shipped_at" in order.edited_fields:
-        order.discard_user_edits("shipped_at")
+        order.discard_user_edits(shipped_at=None)
     elif status == OrderStatus.CONFIRMED:
         order.apply_user_edits(shipped_at=None)
 
@@ -34,7 +34,7 @@ def set_order_status(*, team: Team, order: Order, status: str) -> None:
 
 def undo_cancellation(*, team: Team, order: Order) -> None:
     """Undo the user's own cancellation and, if the order stays canceled, the emails' too."""
-    order.discard_user_edits("canceled_at")
+    order.discard_user_edits(canceled_at=None)
     rebuild_order(team=team, order=order)
     order.refresh_from_db()
     if order.status != OrderStatus.CANCELED:
@@ -44,8 +44,8 @@ def undo_cancellation(*, team: Team, order: Order) -> None:
         cancellations_undone_until=max(sent_times, default=None), has_new_cancellation=False
     )
     for item in order.items.all():
-        item.discard_user_edits("canceled_quantity")
-        item.update_fields(canceled_quantity=0)
+        item.discard_user_edits(canceled_quantity=0)
+    rebuild_order(team=team, order=order)
 
 
 def move_packages(*, team: Team, order: Order, status: TrackingStatus) -> None:

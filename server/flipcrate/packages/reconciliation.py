@@ -97,14 +97,8 @@ class PackageReconciler:
             return None
         for event in sorted(order.tracking_events.all(), key=lambda each: each.at):
             package = self.packages_by_id[event.package_id]
-            is_unnumbered = (
-                not package.tracking_number or "tracking_number" in package.edited_fields
-            )
-            if (
-                event.source_email_id in email_ids
-                and is_unnumbered
-                and package.id not in claimed_ids
-            ):
+            is_available = package.id not in claimed_ids and not has_emailed_number(package)
+            if is_available and event.source_email_id in email_ids:
                 return package
         return Package(team=self.team)
 
@@ -148,6 +142,10 @@ class PackageReconciler:
             else:
                 self.writes.delete_row(link)
         return links
+
+
+def has_emailed_number(package: Package) -> bool:
+    return bool(package.tracking_number) and "tracking_number" not in package.edited_fields
 
 
 def list_numbers(messages: Sequence[Message]) -> list[str]:

@@ -112,16 +112,19 @@ def set_package_status(*, team: Team, packages: Iterable[Package], status: str) 
     ]
     if status != TrackingStatus.DELIVERED:
         for order in team.orders.filter(packages__in=[event.package for event in events]):
-            order.discard_user_edits("delivered_at")
+            order.discard_user_edits(delivered_at=None)
     record_tracking_events(team=team, events=events)
 
 
 def delete_package(*, team: Team, package: Package) -> None:
-    """Delete `package` so that no email brings it back. Its delivered orders stay delivered."""
+    """Delete `package` so that no email brings it back. What it delivered stays delivered."""
     orders = list(package.orders.all())
     for order in orders:
         if order.delivered_at:
             order.apply_user_edits(delivered_at=order.delivered_at)
+    if package.delivered_at:
+        for lot in team.inventory_items.filter(order_item__in=package.order_item_ids):
+            lot.apply_user_edits(status=lot.status)
     record_package_deletion(team=team, package=package)
     package.delete()
     rebuild_orders(team=team, order_ids=[order.id for order in orders])
