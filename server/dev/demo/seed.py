@@ -1,3 +1,5 @@
+from django.db import transaction
+
 from dev.demo.alerts import seed_alerts
 from dev.demo.inboxes import seed_inboxes
 from dev.demo.orders import seed_order_mail, seed_orders
@@ -10,6 +12,8 @@ from flipcrate.teams.models import Plan, PlanPeriod
 from flipcrate.teams.services import create_team
 
 
+# In one transaction, so that a running worker cannot take over a scan that a later step needs.
+@transaction.atomic
 def seed_demo_team() -> None:
     if User.objects.filter(email=OWNER_EMAIL).exists():
         return
