@@ -1,8 +1,8 @@
 """Reads an HTML body into a Layout."""
 
 import re
+from dataclasses import dataclass
 from functools import lru_cache
-from typing import NamedTuple
 
 from lxml import etree
 
@@ -49,7 +49,9 @@ def read_html(html: str) -> Layout:
     )
 
 
-class Display(NamedTuple):
+@dataclass(frozen=True, slots=True)
+class Display:
+    tag: str
     is_skipped: bool = False
     is_block: bool = False
     is_bold: bool = False
@@ -57,19 +59,14 @@ class Display(NamedTuple):
     is_flex_container: bool = False
 
 
-class OpenElement(NamedTuple):
-    tag: str
-    display: Display
-    is_block: bool
-
-
 # Templates repeat a few styles thousands of times.
 @lru_cache(maxsize=2048)
-def compute_display(tag: str, style: str, class_names: str) -> Display:
+def compute_display(tag: str, style: str, class_names: str, is_flex_item: bool) -> Display:
     is_skipped = tag in SKIPPED_TAGS or SKIPPED_STYLE.search(style)
     return Display(
+        tag=tag,
         is_skipped=bool(is_skipped or SKIPPED_CLASS.search(class_names)),
-        is_block=tag in BLOCK_TAGS or bool(BLOCK_STYLE.search(style)),
+        is_block=tag in BLOCK_TAGS or is_flex_item or bool(BLOCK_STYLE.search(style)),
         is_bold=tag in BOLD_TAGS or bool(BOLD_STYLE.search(style)),
         is_flex_container=bool(FLEX_STYLE.search(style)),
     )
@@ -80,13 +77,13 @@ class LineCollector:
 
     def __init__(self) -> None:
         self.lines: list[Line] = []
-        self.open_elements = [OpenElement("document", Display(), is_block=True)]
+        self.open_elements = [Display("document")]
         self.start_line()
 
     def start_line(self) -> None:
         self.text = ""
         # The innermost elements around the line's first text, which decide its emphasis.
-        self.text_parents: list[OpenElement] = []
+        self.text_parents: list[Display] = []
         self.shared_depth = len(self.open_elements)
         self.is_next_cell = False
         self.has_row_started = False
@@ -103,12 +100,12 @@ class LineCollector:
 
     def open_element(self, element: etree._Element) -> Display:
         tag = element.tag
-        style, class_names = element.get("style", ""), element.get("class", "")
-        display = compute_display(tag, style[:MAX_LINE_LENGTH], class_names[:MAX_LINE_LENGTH])
-        is_block = display.is_block or self.open_elements[-1].display.is_flex_container
-        if is_block:
+        style = element.get("style", "")[:MAX_LINE_LENGTH]
+        class_names = element.get("class", "")[:MAX_LINE_LENGTH]
+        display = compute_display(tag, style, class_names, self.open_elements[-1].is_flex_container)
+        if display.is_block and self.text:
             self.end_line()
-        self.open_elements.append(OpenElement(tag, display, is_block))
+        self.open_elements.append(display)
         if display.is_skipped:
             return display
         if tag == "tr":
@@ -122,10 +119,10 @@ class LineCollector:
         return display
 
     def close_element(self, element: etree._Element) -> None:
-        if self.open_elements.pop().is_block:
+        if self.open_elements.pop().is_block and self.text:
             self.end_line()
-        if not self.text:
-            self.shared_depth = min(self.shared_depth, len(self.open_elements))
+        if not self.text and len(self.open_elements) < self.shared_depth:
+            self.shared_depth = len(self.open_elements)
         self.add_text(element.tail)
 
     def add_text(self, text: str | None) -> None:
@@ -143,8 +140,6 @@ class LineCollector:
             self.text += text
 
     def end_line(self) -> None:
-        if not self.text:
-            return
         self.text = clean_text(self.text)[:MAX_LINE_LENGTH]
         if self.text:
             line = Line(
@@ -152,7 +147,7 @@ class LineCollector:
                 shared_depth=self.shared_depth,
                 is_next_cell=self.is_next_cell,
                 is_link=any(parent.tag == "a" for parent in self.text_parents),
-                is_bold=any(parent.display.is_bold for parent in self.text_parents),
+                is_bold=any(parent.is_bold for parent in self.text_parents),
                 image_text=self.image_text,
             )
             self.lines.append(line)

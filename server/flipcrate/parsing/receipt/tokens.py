@@ -69,8 +69,11 @@ QUANTITY = compile_pattern(rf"""
     |(?<![\w.,$£€])(\d{{1,3}}) ?(?=[x×@] ?\(?[$£€])
 """)
 LEADING_QUANTITY = compile_pattern(r"(\d{1,3})(?: ?[x×]| of:?) (?=[^\d$£€])")
-# Most lines have no digit, which is far cheaper to test than the patterns that need one.
+# Cheap tests that spare most lines the full patterns.
 DIGIT = re.compile(r"\d")
+FIELD_HINT = compile_pattern(r"[:=#.]|^(?:size|sku|style) ")
+ADDRESS_HINT = re.compile(r"[\d,]")
+
 SMALL_NUMBER = re.compile(r"(\d{1,3})(?:\.0)?")
 # A title's own label, or the parentheses of an adjacent amount.
 TITLE_AFFIX = compile_pattern(r"^(?:(?:item|product)(?: name| title)?|description): |^\)|\($")
@@ -162,7 +165,7 @@ def is_separate_amount(text: str, match: re.Match[str]) -> bool:
 
 
 def split_fields(text: str) -> Iterator[Piece]:
-    matches = list(FIELD.finditer(text))
+    matches = list(FIELD.finditer(text)) if FIELD_HINT.search(text) else []
     starts = [*(match.start() for match in matches), len(text)]
     if leading_text := TITLE_AFFIX.sub("", text[: starts[0]]).strip(SEPARATORS):
         yield classify_text(leading_text), leading_text, None
@@ -174,4 +177,5 @@ def split_fields(text: str) -> Iterator[Piece]:
 def classify_text(text: str) -> TokenType:
     if not can_be_title(text):
         return TokenType.NOTE
-    return TokenType.ADDRESS if ADDRESS_LINE.search(text) else TokenType.NAME
+    is_address = ADDRESS_HINT.search(text) and ADDRESS_LINE.search(text)
+    return TokenType.ADDRESS if is_address else TokenType.NAME
