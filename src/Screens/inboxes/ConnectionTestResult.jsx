@@ -32,12 +32,7 @@ const ConnectionTestResult = ({ failedStep }) => (
                     <ListRow
                         key={step.errorTitle}
                         isDense
-                        leading={
-                            <IconTile
-                                size={32}
-                                {...TILES_BY_OUTCOME[outcome]}
-                            />
-                        }
+                        leading={<IconTile {...TILES_BY_OUTCOME[outcome]} />}
                         title={step.labels[outcome]}
                     />
                 );

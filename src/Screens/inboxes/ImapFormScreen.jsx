@@ -40,8 +40,9 @@ const PRESET_OPTIONS = [
     ...Object.keys(IMAP_PRESETS).map(name => ({ value: name, label: name })),
 ];
 
-const ServerFields = () => (
-    <FieldRow widthRatios={[3, 1]}>
+// The port's column widens to fit its error message.
+const ServerFields = ({ hasPortError }) => (
+    <FieldRow widthRatios={[hasPortError ? 1 : 3, 1]}>
         <TextField
             name="imapHost"
             label="Host"
@@ -85,6 +86,9 @@ const ImapFormScreen = ({ route }) => {
     const testLabel = failedStep ? "Test again" : "Test and link";
 
     const selectPreset = name => {
+        if (name === presetName) {
+            return;
+        }
         setPresetName(name);
         form.setValue("imapHost", IMAP_PRESETS[name]?.host ?? "");
         form.setValue("imapPort", String(IMAP_PORT));
@@ -127,13 +131,11 @@ const ImapFormScreen = ({ route }) => {
                 <ChipRow
                     options={PRESET_OPTIONS}
                     value={presetName}
-                    onChange={name => name !== presetName && selectPreset(name)}
+                    onChange={selectPreset}
                 />
             )}
             {preset && <AppPasswordSteps preset={preset} />}
-            {(!preset || errors.imapHost || errors.imapPort) && (
-                <ServerFields />
-            )}
+            {!preset && <ServerFields hasPortError={"imapPort" in errors} />}
             <EmailField
                 name="address"
                 label={preset ? "Email" : "User"}

@@ -18,6 +18,7 @@ import { listInboxes } from "../../Database/inboxes";
 import { formatDay } from "../../Domain/dateLabels";
 import { addMonths, getLocalDay, getMonth } from "../../Domain/dates";
 import { isScannable } from "../../Domain/inboxes";
+import { useIsOffline } from "../../stores/syncStore";
 import ProviderTile from "./ProviderTile";
 
 function listStartOptions(today) {
@@ -42,6 +43,7 @@ function createScanSchema(today) {
 
 const OlderMailScreen = ({ route }) => {
     const calendar = useCalendar();
+    const isOffline = useIsOffline();
     const inboxesQuery = useLocalQuery(["inboxes"], listInboxes);
     const requestScan = useApiRequest(scanOlderMail);
     const startOptions = listStartOptions(calendar.today);
@@ -67,7 +69,8 @@ const OlderMailScreen = ({ route }) => {
             title="Scan older mail"
             query={inboxesQuery}
             form={form}
-            submitLabel="Start scan"
+            submitLabel={isOffline ? "Needs connection" : "Start scan"}
+            isSubmitDisabled={isOffline}
             onSubmit={startScan}
         >
             {inbox && (

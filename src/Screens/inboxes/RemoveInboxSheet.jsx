@@ -40,7 +40,7 @@ const RemoveInboxSheet = ({ inbox, onConfirm, onClose }) => {
                     <OptionCard
                         leading={<IconTile icon={Trash} tone="danger" />}
                         title="Delete the orders"
-                        subtitle="Items with sales stay in inventory"
+                        subtitle="This can’t be undone. Your sales stay"
                         isSelected={deleteOrders}
                         onPress={() => setDeleteOrders(true)}
                     />
