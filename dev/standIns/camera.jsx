@@ -94,4 +94,9 @@ export const camera = {
     Preview,
 };
 
-const SCENE_STYLE = { position: "absolute", top: "10%", width: "100%" };
+const SCENE_STYLE = {
+    position: "absolute",
+    top: "34%",
+    width: "100%",
+    transform: "translateY(-50%)",
+};

@@ -114,6 +114,7 @@ export const packageScreens = [
                 "9400 1118 9922 3407 5512 08",
             );
             await phone.pressButton("Look up");
+            await phone.getText("No match yet").waitFor();
             await phone.setControls({ isCameraDenied: false });
         },
     },

@@ -60,6 +60,14 @@ function lowerRelativeDay(dayLabel) {
     return /\d/.test(dayLabel) ? dayLabel : dayLabel.toLowerCase();
 }
 
+function getExceptionLabel({ events }) {
+    const description = events[0]?.description ?? "";
+    if (/attempt|missed/i.test(description)) {
+        return "Missed you";
+    }
+    return /delay/i.test(description) ? "Delayed" : "Problem";
+}
+
 /** Says when `parcel` arrives: a short `label` with its theme `color`, and a `headline`. */
 export function describeArrival(parcel, calendar) {
     const { status, eta, deliveredAt } = parcel;
@@ -72,7 +80,7 @@ export function describeArrival(parcel, calendar) {
     }
     if (status === "exception") {
         return {
-            label: "Problem",
+            label: getExceptionLabel(parcel),
             color: "danger",
             headline: "Delivery problem",
         };

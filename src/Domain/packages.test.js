@@ -13,6 +13,14 @@ test.each([
     [{ eta: "2026-11-21" }, "Sat, Nov 21", "Arrives Sat, Nov 21"],
     [{ eta: "2026-11-17" }, "Due Nov 17", "Was due Nov 17"],
     [{ eta: null }, "No ETA", "No ETA yet"],
+    [
+        {
+            status: "exception",
+            events: [{ description: "Delivery attempted" }],
+        },
+        "Missed you",
+        "Delivery problem",
+    ],
     [{ status: "exception" }, "Problem", "Delivery problem"],
     [
         { status: "out_for_delivery", isStorePickup: true, eta: "2026-11-17" },

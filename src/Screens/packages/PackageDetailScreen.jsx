@@ -1,5 +1,4 @@
 import ExternalLink from "lucide-react-native/icons/external-link";
-import PackageCheck from "lucide-react-native/icons/package-check";
 import { Linking } from "react-native";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
@@ -87,7 +86,7 @@ const PackageDetailScreen = ({ route }) => {
             {isUndelivered && (
                 <Button
                     isCompact
-                    icon={PackageCheck}
+
                     label="Mark delivered"
                     onPress={() => markDelivered.mutate([packageId])}
                 />

@@ -1,4 +1,5 @@
 import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
 import PackageCheck from "lucide-react-native/icons/package-check";
 import { useState } from "react";
 import Banner from "../../Components/Banner";
@@ -90,6 +91,7 @@ const StalePackagesScreen = ({ navigation, route }) => {
                 header={
                     staleIds.length > 0 && (
                         <Banner
+                            icon={Clock}
                             message={`Nothing was reported for ${STALE_DAY_COUNT} days or more. Uncheck any that never came.`}
                         />
                     )

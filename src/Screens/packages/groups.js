@@ -16,7 +16,7 @@ export const GROUP_DISPLAY = {
     },
     inTransit: {
         shortTitle: "In transit",
-        previewCount: 3,
+        previewCount: 2,
         emptyState: {
             icon: Truck,
             title: "Nothing on the way",
@@ -25,7 +25,7 @@ export const GROUP_DISPLAY = {
     },
     delivered: {
         shortTitle: "Delivered",
-        previewCount: 2,
+        previewCount: 1,
         emptyState: {
             icon: PackageCheck,
             title: "No deliveries yet",

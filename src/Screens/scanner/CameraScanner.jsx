@@ -36,7 +36,7 @@ const CameraScanner = ({ isReady, receiving, modeSwitch, onType, onError }) => {
                     onError={onError}
                 />
             )}
-            <View style={[styles.scrim, { paddingTop: insets.top }]}>
+            <View style={[styles.bar, { paddingTop: insets.top }]}>
                 <AppBar
                     title="Scanner"
                     navigationButton="close"
@@ -63,12 +63,7 @@ const CameraScanner = ({ isReady, receiving, modeSwitch, onType, onError }) => {
             </View>
             <View style={styles.aim}>
                 <Viewfinder />
-                <View
-                    style={[
-                        styles.hint,
-                        lookupCodes ? styles.readHint : styles.scrim,
-                    ]}
-                >
+                <View style={[styles.hint, lookupCodes && styles.readHint]}>
                     {lookupCodes && <Icon icon={Check} color="onAccent" />}
                     <AppText
                         variant="label"
@@ -109,7 +104,7 @@ export default CameraScanner;
 
 const useStyles = createThemedStyles(({ colors }) => ({
     screen: { flex: 1, backgroundColor: darkColors.background },
-    scrim: { backgroundColor: colors.scrim },
+    bar: { backgroundColor: colors.scrim },
     aim: {
         flex: 1,
         alignItems: "center",
@@ -125,6 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         minHeight: 34,
         paddingHorizontal: spacing.row,
         borderRadius: radii.pill,
+        backgroundColor: darkColors.surface,
     },
     readHint: { backgroundColor: colors.accent },
     panel: {
