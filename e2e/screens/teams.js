@@ -91,7 +91,7 @@ export const teamScreens = [
         name: "settings-currency",
         route: "Currency",
         prepare: phone =>
-            phone.page.getByRole("radio", { name: /^CAD/ }).click(),
+            phone.page.getByRole("radio", { name: "Canadian dollar" }).click(),
     },
     {
         name: "settings-teams",

@@ -17,6 +17,7 @@ function buildOption(name) {
     const zone = zonesByName.get(name);
     return {
         id: name,
+        code: zone?.countryCode ?? "UTC",
         title: formatTimeZone(name),
         subtitle: joinDetails(zone?.alternativeName, zone?.countryName),
         keywords:

@@ -42,6 +42,22 @@ test("accepting an invitation opens its team", async () => {
     expect(useSessionStore.getState().teamId).toBe("team-9");
 });
 
+test("an invitation that was withdrawn disappears when answered", async () => {
+    await renderApp({
+        session: buildSession({ invitations }),
+        handlers: {
+            "POST /me/memberships/member-9/accept": createRefusal(
+                404,
+                "not_found",
+            ),
+        },
+    });
+
+    await pressButton("Join team");
+
+    expect(screen.queryByText("Okafor Kicks")).toBeNull();
+});
+
 test("a postponed invitation waits under Your teams", async () => {
     await renderApp({ session: buildSession({ invitations }) });
     await pressButton("Decide later");

@@ -79,6 +79,14 @@ export const useSessionStore = create((set, get) => ({
     switchTeam: (teamId, { isOnboarding = false } = {}) =>
         set({ teamId, isOnboarding }),
 
+    removeInvitation(invitationId) {
+        const { user, updateUser } = get();
+        const invitations = user.invitations.filter(
+            ({ id }) => id !== invitationId,
+        );
+        updateUser({ ...user, invitations });
+    },
+
     postponeInvitations: () =>
         set({
             postponedInvitationIds: get().user.invitations.map(({ id }) => id),

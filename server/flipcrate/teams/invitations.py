@@ -6,8 +6,8 @@ from uuid import UUID
 
 from django.conf import settings
 from django.core.mail import send_mail
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
-from rest_framework.exceptions import NotFound
 
 from flipcrate.accounts.models import User
 from flipcrate.api.errors import NotAllowedError, RateLimitError, RequestError, UnavailableError
@@ -46,20 +46,14 @@ def invite_member(*, team_id: UUID, inviter: User, email: str, role: Role) -> Me
 
 
 def accept_invitation(*, user: User, member_id: UUID) -> None:
-    with lock_team(get_invitation(user=user, member_id=member_id).team_id):
-        invitation = get_invitation(user=user, member_id=member_id)
+    invitations = list_invitations(email=user.email).filter(id=member_id)
+    with lock_team(get_object_or_404(invitations).team_id):
+        invitation = get_object_or_404(invitations)
         if is_over_seat_limit(invitation):
             raise NotAllowedError(
                 "This team has no free seat. Ask its owner to upgrade.", code="seat_limit"
             )
         invitation.update_fields(user=user, status=MemberStatus.ACTIVE, joined_at=timezone.now())
-
-
-def get_invitation(*, user: User, member_id: UUID) -> Member:
-    invitation = list_invitations(email=user.email).filter(id=member_id).first()
-    if invitation is None:
-        raise NotFound("This invite is no longer open.")
-    return invitation
 
 
 def check_rate_limits(*, team: Team, email: str) -> None:

@@ -4,8 +4,8 @@ import TeamOptionPicker from "./TeamOptionPicker";
 
 const OPTIONS = Object.entries(CURRENCY_NAMES).map(([code, name]) => ({
     id: code,
-    title: code,
-    subtitle: name,
+    code,
+    title: name,
 }));
 
 const CurrencyScreen = () => {

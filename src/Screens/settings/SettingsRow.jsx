@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "../../Components/AppText";
 import IconTile from "../../Components/IconTile";
 import ListRow from "../../Components/ListRow";
@@ -11,9 +11,13 @@ const SettingsRow = ({ icon, tone, value, ...rowProps }) => {
     const hasValue = Boolean(value);
     return (
         <ListRow
-            isDense
+            isDense={!rowProps.subtitle}
             isMultiline
-            leading={<IconTile icon={icon} tone={tone} size={32} />}
+            leading={
+                <View style={styles.icon}>
+                    <IconTile icon={icon} tone={tone} size={32} />
+                </View>
+            }
             trailing={
                 hasValue && (
                     <AppText
@@ -33,3 +37,8 @@ const SettingsRow = ({ icon, tone, value, ...rowProps }) => {
 };
 
 export default SettingsRow;
+
+const styles = StyleSheet.create({
+    // The width of a full-size tile, so that the title starts at the divider's inset.
+    icon: { alignItems: "center", width: 40 },
+});

@@ -62,13 +62,8 @@ test("the team name is sent", async () => {
 });
 
 test.each([
-    [
-        /Time zone/,
-        " são paulo",
-        /^Sao Paulo/,
-        { timeZone: "America/Sao_Paulo" },
-    ],
-    [/Currency/, "canad", /^CAD/, { currency: "CAD" }],
+    [/Time zone/, " são paulo", /Sao Paulo/, { timeZone: "America/Sao_Paulo" }],
+    [/Currency/, "cad", /Canadian dollar/, { currency: "CAD" }],
 ])(
     "%s is searched, confirmed and sent",
     async (rowName, searchText, optionName, expected) => {

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useApiMutation } from "../../Api/hooks";
 import { updateTeam } from "../../Api/team";
+import AppText from "../../Components/AppText";
 import Banner from "../../Components/Banner";
 import EmptyState from "../../Components/EmptyState";
 import CardList from "../../Components/layout/CardList";
@@ -13,15 +14,17 @@ import ListRow from "../../Components/ListRow";
 import SearchField from "../../Components/SearchField";
 import SelectionMark from "../../Components/SelectionMark";
 import ConfirmSheet from "../../Components/sheets/ConfirmSheet";
+import Tile from "../../Components/Tile";
 import { useTeam } from "../../Config/team";
+import { useTheme } from "../../Config/theme";
 import { spacing } from "../../Config/tokens";
 import { foldText } from "../../Domain/text";
 
 /** Returns the `options` that contain every word of `searchText`, with `currentId` first. */
 function filterOptions({ options, searchText, currentId }) {
     const words = foldText(searchText).split(/\s+/);
-    const matches = options.filter(({ title, subtitle, keywords }) => {
-        const text = foldText([title, subtitle, keywords].join(" "));
+    const matches = options.filter(({ code, title, subtitle, keywords }) => {
+        const text = foldText([code, title, subtitle, keywords].join(" "));
         return words.every(word => text.includes(word));
     });
     return [
@@ -30,9 +33,22 @@ function filterOptions({ options, searchText, currentId }) {
     ];
 }
 
+const CodeTile = ({ code }) => (
+    <Tile size={40} backgroundColor={useTheme().colors.neutralTint}>
+        <AppText
+            variant="caption"
+            weight="semiBold"
+            color="neutral"
+            allowFontScaling={false}
+        >
+            {code}
+        </AppText>
+    </Tile>
+);
+
 /**
  * Sets the team's field `fieldName` to the `id` of one of `options`, each
- * { id, title, subtitle, keywords? }. It first asks with the message `describeChange(option)`.
+ * { id, code, title, subtitle?, keywords? }. It first asks, with `describeChange(option)`.
  */
 const TeamOptionPicker = ({
     title,
@@ -58,6 +74,7 @@ const TeamOptionPicker = ({
             <ListRow
                 role="radio"
                 aria-checked={isCurrent}
+                leading={<CodeTile code={option.code} />}
                 title={option.title}
                 subtitle={option.subtitle}
                 trailing={

@@ -9,6 +9,7 @@ import Monogram from "../../Components/Monogram";
 import EmailAddress from "../../Components/privacy/EmailAddress";
 import ConfirmSheet from "../../Components/sheets/ConfirmSheet";
 import { useSheet } from "../../Components/sheets/useSheet";
+import { showToast } from "../../Components/toasts";
 import { createThemedStyles } from "../../Config/theme";
 import { spacing } from "../../Config/tokens";
 import { useSessionStore } from "../../stores/sessionStore";
@@ -17,11 +18,23 @@ import { ASSIGNABLE_ROLES } from "./roleDetails";
 const InvitationCard = ({ invitation }) => {
     const { id, role, teamId, teamName, ownerName, ownerEmail } = invitation;
     const styles = useStyles();
-    const updateUser = useSessionStore(state => state.updateUser);
-    const switchTeam = useSessionStore(state => state.switchTeam);
+    const { removeInvitation, switchTeam, updateUser } = useSessionStore();
     const refusalSheet = useSheet();
-    const refusal = useApiMutation(endMembership, { onSuccess: updateUser });
+
+    const handleWithdrawal = error => {
+        const isWithdrawn = error.code === "not_found";
+        if (isWithdrawn) {
+            removeInvitation(id);
+            showToast("That invite is no longer open", { type: "error" });
+        }
+        return isWithdrawn;
+    };
+    const refusal = useApiMutation(endMembership, {
+        isErrorHandled: handleWithdrawal,
+        onSuccess: updateUser,
+    });
     const acceptance = useApiMutation(acceptInvitation, {
+        isErrorHandled: handleWithdrawal,
         onSuccess(user) {
             updateUser(user);
             switchTeam(teamId);
@@ -37,7 +50,7 @@ const InvitationCard = ({ invitation }) => {
             />
             <View style={styles.content}>
                 <AppText color="textSecondary">
-                    {`${ownerName} invited you as a ${role}. You’ll get ${ASSIGNABLE_ROLES[role].description.toLowerCase()}.`}
+                    {`${ownerName} invited you as a ${role}. ${ASSIGNABLE_ROLES[role].invitationMessage}`}
                 </AppText>
                 <View style={styles.buttons}>
                     <Button

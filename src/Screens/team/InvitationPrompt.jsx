@@ -17,7 +17,7 @@ const InvitationPrompt = () => {
         <Sheet
             isOpen={invitations.length > 0}
             title="You’re invited"
-            message="You can be on several teams and switch any time."
+            message="You can switch teams any time."
             onClose={postponeInvitations}
         >
             {invitations.map(invitation => (

@@ -3,15 +3,18 @@ import Pause from "lucide-react-native/icons/pause";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Banner from "../../Components/Banner";
 import Button from "../../Components/Button";
+import SectionHeader from "../../Components/SectionHeader";
 import { useServices } from "../../Config/services";
-import { useTeam } from "../../Config/team";
+import { useTeam, useUser } from "../../Config/team";
 import { formatCount } from "../../Domain/text";
 import { useIsOffline, useSyncStore } from "../../stores/syncStore";
 import { useSyncTriggers } from "../../Sync/useSyncTriggers";
 import NoAccessLayout from "./NoAccessLayout";
+import TeamList from "./TeamList";
 
 const NoSeatScreen = () => {
     const team = useTeam();
+    const hasOtherTeams = useUser().memberships.length > 1;
     const queuedCount = useSyncStore(state => state.queuedCount);
     const isOffline = useIsOffline();
     const { syncEngine } = useServices();
@@ -37,6 +40,12 @@ const NoSeatScreen = () => {
                 isLoading={sync.isPending}
                 onPress={sync.mutate}
             />
+            {hasOtherTeams && (
+                <>
+                    <SectionHeader isMinor title="Your teams" />
+                    <TeamList />
+                </>
+            )}
         </NoAccessLayout>
     );
 };

@@ -11,11 +11,14 @@ export const ASSIGNABLE_ROLES = {
     helper: {
         icon: UserCog,
         tone: "pending",
-        description: "Orders, packages, inventory, sales and profit",
+        description: "Orders, inventory, sales and profit",
+        invitationMessage:
+            "You’ll work on the team’s orders, inventory and sales.",
     },
     packer: {
         icon: PackageCheck,
         tone: "success",
-        description: "The scanner and to-ship list, with no amounts",
+        description: "Scanning and shipping, no amounts",
+        invitationMessage: "You’ll scan, pack and ship the team’s sales.",
     },
 };

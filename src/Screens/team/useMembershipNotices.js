@@ -10,7 +10,7 @@ function announceChange({ user }, previousSession) {
     const { id: teamId, name } = previous.team;
     const current = selectMembership({ user, teamId });
     if (!current) {
-        showToast(`You’re no longer on ${name}`);
+        showToast(`You’re no longer on ${name}`, { type: "error" });
     } else if (current.role !== previous.role) {
         showToast(`You’re now a ${current.role} on ${name}`);
     }
