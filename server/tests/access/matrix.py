@@ -91,6 +91,7 @@ class EntityAccess:
 ENTITIES = {
     "alertPreferences": EntityAccess(actions=("update",), is_shared_with_helpers=False),
     "alerts": EntityAccess(actions=("update",)),
+    "expenses": EntityAccess(),
     "feeRules": EntityAccess(),
     "inboxes": EntityAccess(actions=()),
     "inventoryAdjustments": EntityAccess(),

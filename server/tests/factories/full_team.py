@@ -2,6 +2,7 @@ from datetime import date
 
 from flipcrate.alerts.models import AlertKind
 from flipcrate.sync.transactions import lock_team
+from tests.factories.expenses import ExpenseFactory
 from tests.factories.orders import RetailerRuleFactory
 from tests.factories.places import PlaceFactory
 from tests.factories.sales import SaleFactory
@@ -20,6 +21,7 @@ def create_row_per_entity(team):
         return {
             "alertPreferences": team.members.get(user=team.owner),
             "alerts": team.alerts.create(kind=AlertKind.CANCELLATION, event_key="1", order=order),
+            "expenses": ExpenseFactory(team=team),
             "feeRules": team.fee_rules.create(platform="eBay", basis_points=1325, fixed_amount=1),
             "inboxes": team.inboxes.get(),
             "inventoryAdjustments": lot.adjustments.create(

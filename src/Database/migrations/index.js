@@ -5,6 +5,7 @@ import createOrders from "./04-orders";
 import createPackages from "./05-packages";
 import createInventory from "./06-inventory";
 import createSales from "./07-sales";
+import createExpenses from "./08-expenses";
 import createAlerts from "./09-alerts";
 import createMembers from "./10-members";
 import createDrops from "./12-drops";
@@ -18,6 +19,7 @@ export const migrations = [
     createPackages,
     createInventory,
     createSales,
+    createExpenses,
     createAlerts,
     createMembers,
     createDrops,

@@ -1,4 +1,5 @@
 import { alertPreferencesTable, alertsTable, remindersTable } from "./alerts";
+import { expensesTable } from "./expenses";
 import { inboxesTable } from "./inboxes";
 import {
     inventoryAdjustmentsTable,
@@ -40,6 +41,7 @@ export const tables = [
     salesTable,
     refundsTable,
     feeRulesTable,
+    expensesTable,
     membersTable,
     alertsTable,
     alertPreferencesTable,
