@@ -4,8 +4,10 @@ import { camera } from "./standIns/camera";
 import { clipboard } from "./standIns/clipboard";
 import { openConnection } from "./standIns/connection";
 import DatePicker from "./standIns/DatePicker";
+import { documentPicker } from "./standIns/documentPicker";
 import { fileSharing } from "./standIns/fileSharing";
 import { network } from "./standIns/network";
+import PdfViewer from "./standIns/PdfViewer";
 import { push } from "./standIns/push";
 import { systemBrowser } from "./standIns/systemBrowser";
 import { viewCapture } from "./standIns/viewCapture";
@@ -22,10 +24,12 @@ export const previewServices = {
     camera,
     clipboard,
     DatePicker,
+    documentPicker,
     fileSharing,
     haptics: { signalSuccess() {} },
     network,
     openConnection,
+    PdfViewer,
     preferenceStorage: localStorage,
     push,
     secureStorage: localStorage,

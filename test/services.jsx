@@ -1,4 +1,4 @@
-import { TextInput } from "react-native";
+import { TextInput, View } from "react-native";
 import { createFakeBilling } from "../dev/standIns/billing";
 import { createTestCamera } from "./camera";
 import { createConnectionOpener } from "./database";
@@ -17,6 +17,8 @@ const DatePicker = ({ mode, onSelect, onClose }) => (
     />
 );
 
+const PdfViewer = props => <View testID="pdf" {...props} />;
+
 export function createTestServices(handlers) {
     return {
         apiUrl: "https://api.example.com",
@@ -27,6 +29,13 @@ export function createTestServices(handlers) {
             writeText: jest.fn(async () => {}),
         },
         DatePicker,
+        documentPicker: {
+            pickPdf: jest.fn(async () => ({
+                name: "ebay-label.pdf",
+                size: 48_000,
+                formPart: "%PDF",
+            })),
+        },
         fileSharing: { shareFiles: jest.fn(async () => {}) },
         haptics: { signalSuccess: jest.fn() },
         network: {
@@ -35,6 +44,7 @@ export function createTestServices(handlers) {
             subscribe: () => () => {},
         },
         openConnection: createConnectionOpener(),
+        PdfViewer,
         preferenceStorage: createMemoryStorage(),
         push: createTestPush(),
         secureStorage: createMemoryStorage(),

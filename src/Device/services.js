@@ -3,9 +3,11 @@ import { camera } from "./camera";
 import { clipboard } from "./clipboard";
 import { openConnection } from "./connection";
 import DatePicker from "./DatePicker";
+import { documentPicker } from "./documentPicker";
 import { fileSharing } from "./fileSharing";
 import { haptics } from "./haptics";
 import { network } from "./network";
+import PdfViewer from "./PdfViewer";
 import { createPush } from "./push";
 import { preferenceStorage, secureStorage } from "./storage";
 import { systemBrowser } from "./systemBrowser";
@@ -16,10 +18,12 @@ export const deviceServices = {
     camera,
     clipboard,
     DatePicker,
+    documentPicker,
     fileSharing,
     haptics,
     network,
     openConnection,
+    PdfViewer,
     preferenceStorage,
     push: createPush(),
     secureStorage,

@@ -20,7 +20,7 @@ import {
     zeroDefaultAmountSchema,
 } from "./stockSchemas";
 
-const BUYER_SCHEMAS = {
+export const BUYER_SCHEMAS = {
     buyerName: createOptionalTextSchema(120),
     buyerStreet: createOptionalTextSchema(200),
     buyerCity: createOptionalTextSchema(80),

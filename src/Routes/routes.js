@@ -4,6 +4,7 @@ import { inboxRoutes } from "../Screens/inboxes/routes";
 import { inventoryRoutes } from "../Screens/inventory/routes";
 import { onboardingRoutes } from "../Screens/onboarding/routes";
 import { packageRoutes } from "../Screens/packages/routes";
+import { packerRoutes } from "../Screens/packer/routes";
 import { placeRoutes } from "../Screens/places/routes";
 import { planRoutes } from "../Screens/plan/routes";
 import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
@@ -35,6 +36,7 @@ const routes = [
     ...alertRoutes,
     ...packageRoutes,
     ...scannerRoutes,
+    ...packerRoutes,
 ];
 
 export function listRoutes(role) {

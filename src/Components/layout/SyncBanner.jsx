@@ -4,7 +4,7 @@ import CloudDownload from "lucide-react-native/icons/cloud-download";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { StyleSheet } from "react-native";
 import { useServices } from "../../Config/services";
-import { useCalendar } from "../../Config/team";
+import { useCalendar, useRole } from "../../Config/team";
 import { spacing } from "../../Config/tokens";
 import { formatTimeOrDay } from "../../Domain/dateLabels";
 import { formatCount, joinDetails } from "../../Domain/text";
@@ -27,6 +27,7 @@ export function useSyncSummary() {
 
 function useBannerProps() {
     const route = useRoute();
+    const role = useRole();
     const { syncEngine } = useServices();
     const { error, isComplete, progress, rejectedCount } = useSyncStore();
     const isOffline = useIsOffline();
@@ -48,7 +49,12 @@ function useBannerProps() {
             message: "Totals appear when it finishes.",
         };
     }
-    if (rejectedCount > 0 && !route.name.startsWith("RejectedEdit")) {
+    // A packer's rejected edits are listed on Packer Home.
+    if (
+        rejectedCount > 0 &&
+        role !== "packer" &&
+        !route.name.startsWith("RejectedEdit")
+    ) {
         return {
             tone: "danger",
             title: `Couldn’t save ${formatCount(rejectedCount, "edit")}`,

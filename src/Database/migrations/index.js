@@ -8,6 +8,7 @@ import createSales from "./07-sales";
 import createExpenses from "./08-expenses";
 import createAlerts from "./09-alerts";
 import createMembers from "./10-members";
+import createLabels from "./11-labels";
 import createDrops from "./12-drops";
 
 // Each migration is a list of SQL statements. Append new ones; never change a released one.
@@ -22,5 +23,6 @@ export const migrations = [
     createExpenses,
     createAlerts,
     createMembers,
+    createLabels,
     createDrops,
 ];

@@ -6,6 +6,7 @@ import {
     inventoryItemsTable,
     productMergesTable,
 } from "./inventory";
+import { labelsTable } from "./labels";
 import { membersTable } from "./members";
 import {
     orderItemsTable,
@@ -46,6 +47,7 @@ export const tables = [
     alertsTable,
     alertPreferencesTable,
     remindersTable,
+    labelsTable,
 ];
 
 export function getTable(entity) {

@@ -36,7 +36,11 @@ const FieldValue = ({ kind, value }) => {
     );
 };
 
-const RejectedEditCard = ({ mutation, onDiscard }) => {
+const RejectedEditCard = ({
+    mutation,
+    title = describeMutation(mutation),
+    onDiscard,
+}) => {
     const navigation = useNavigation();
     const retrying = useLocalMutation(retryMutation);
     const filledFields = listEditedFields(mutation).filter(
@@ -53,7 +57,7 @@ const RejectedEditCard = ({ mutation, onDiscard }) => {
             <ListRow
                 isMultiline
                 leading={<IconTile icon={CloudAlert} tone="danger" />}
-                title={describeMutation(mutation)}
+                title={title}
                 subtitle={<FreeText text={mutation.error.message} />}
             />
             <View style={styles.details}>

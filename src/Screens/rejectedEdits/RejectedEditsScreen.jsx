@@ -4,12 +4,9 @@ import { useState } from "react";
 import EmptyState from "../../Components/EmptyState";
 import CardList from "../../Components/layout/CardList";
 import ScreenLayout from "../../Components/layout/ScreenLayout";
-import ConfirmSheet from "../../Components/sheets/ConfirmSheet";
-import { useLocalMutation, useLocalQuery } from "../../Database/hooks";
-import {
-    listRejectedMutations,
-    removeMutation,
-} from "../../Sync/mutationQueue";
+import { useLocalQuery } from "../../Database/hooks";
+import { listRejectedMutations } from "../../Sync/mutationQueue";
+import DiscardEditSheet from "./DiscardEditSheet";
 import RejectedEditCard from "./RejectedEditCard";
 
 const RejectedEditsScreen = () => {
@@ -18,7 +15,6 @@ const RejectedEditsScreen = () => {
         ["rejectedMutations"],
         listRejectedMutations,
     );
-    const discarding = useLocalMutation(removeMutation);
     const [discardedId, setDiscardedId] = useState(null);
 
     return (
@@ -45,12 +41,8 @@ const RejectedEditsScreen = () => {
                     />
                 }
             />
-            <ConfirmSheet
-                isOpen={discardedId !== null}
-                title="Discard this edit?"
-                message="Its values will be gone from this phone."
-                confirmLabel="Discard edit"
-                onConfirm={() => discarding.mutate(discardedId)}
+            <DiscardEditSheet
+                mutationId={discardedId}
                 onClose={() => setDiscardedId(null)}
             />
         </ScreenLayout>

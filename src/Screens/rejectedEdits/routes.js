@@ -1,8 +1,7 @@
-import { ALL_ROLES } from "../../Domain/roles";
 import RejectedEditFormScreen from "./RejectedEditFormScreen";
 import RejectedEditsScreen from "./RejectedEditsScreen";
 
 export const rejectedEditRoutes = [
-    { name: "RejectedEdits", component: RejectedEditsScreen, roles: ALL_ROLES },
+    { name: "RejectedEdits", component: RejectedEditsScreen },
     { name: "RejectedEditForm", component: RejectedEditFormScreen },
 ];
