@@ -61,6 +61,7 @@ describe("search", () => {
     test.each([
         ["8827", ["target"]],
         ["#102003418827", ["target"]],
+        ["1020\u200c03418827", ["target"]],
         ["01-8071", ["bestBuy"]],
         ["bby01807", ["bestBuy"]],
         ["PRISM", ["target"]],

@@ -2,6 +2,8 @@ import { parseTypedAmount } from "./money";
 import { foldText } from "./text";
 
 const SPACE_OR_PUNCTUATION = /[\s!-/:-@[-`{-~\u200b-\u2027]/g;
+// Phone keyboards type curly apostrophes, and text copied from an email can hide zero-width marks.
+const IGNORED_CHARACTERS = /['‘’\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const ENCLOSING_PUNCTUATION = /^[#."“”(]+|[.,"“”)]+$/g;
 
 /** Returns a key that is equal for "Best Buy" and "bestbuy", or "#012-7135" and "0127135". */
@@ -9,9 +11,12 @@ export function getComparisonKey(text) {
     return foldText(text ?? "").replace(SPACE_OR_PUNCTUATION, "");
 }
 
-/** Joins `texts` in the form that search compares. Phone keyboards type curly apostrophes. */
+/** Joins `texts` in the form that search compares. */
 export function buildSearchText(...texts) {
-    return foldText(texts.filter(Boolean).join(" ")).replace(/['‘’]/g, "");
+    return foldText(texts.filter(Boolean).join(" ")).replace(
+        IGNORED_CHARACTERS,
+        "",
+    );
 }
 
 /** "$130" covers 130.00 to 130.99, "130.6" 130.60 to 130.69, and "130.63" only itself. */

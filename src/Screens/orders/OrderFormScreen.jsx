@@ -46,7 +46,11 @@ const OrderFormScreen = ({ navigation, route }) => {
     const editOrder = useLocalWrite(updateOrder);
 
     const saveNewOrder = values =>
-        addOrder({ ...buildOrderFields(values, order, timeZone), sourceEmail });
+        addOrder({
+            ...buildOrderFields(values, order, timeZone),
+            items: compareItems([], values.items).createdItems,
+            sourceEmail,
+        });
 
     const saveEdits = (values, { items = values.items, ...editedValues }) =>
         editOrder({
@@ -63,6 +67,8 @@ const OrderFormScreen = ({ navigation, route }) => {
             title={savedOrder ? "Edit order" : "Add an order"}
             form={form}
             submitLabel="Save order"
+            // An edit to one field, such as the retailer, can resolve another field's error.
+            allowsRetry
             onSubmit={savedOrder ? saveEdits : saveNewOrder}
             onSaved={savedOrder ? undefined : openNewOrder}
         >

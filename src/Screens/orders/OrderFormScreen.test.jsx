@@ -40,6 +40,27 @@ test("a new order opens with the total of its lines", async () => {
     expect(screen.getAllByText("$2,409.00")).toHaveLength(2);
 });
 
+test("a new order's item has only the fields that the server accepts", async () => {
+    const { database } = await openNewOrderForm();
+
+    const [, itemMutation] = await saveOrder(database);
+
+    expect(itemMutation).toEqual([
+        "create",
+        "orderItems",
+        {
+            orderId: expect.any(String),
+            lineIndex: 0,
+            title: "Switch 2",
+            variant: "",
+            sku: "",
+            quantity: 1,
+            canceledQuantity: 0,
+            unitPrice: null,
+        },
+    ]);
+});
+
 test.each([
     ["Order number", "#1020-0341-8827", "You already have this order."],
     ["Currency", "$", "Use three letters, like USD."],
@@ -56,6 +77,16 @@ test.each([
         expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
     },
 );
+
+test("a refused order number can be saved with another retailer", async () => {
+    const { database } = await openNewOrderForm();
+    await fillField("Order number", "102003418827");
+    await pressButton("Save order");
+
+    await fillField("Retailer", "Walmart");
+
+    expect(await saveOrder(database)).toHaveLength(2);
+});
 
 test("more canceled units than ordered are refused", async () => {
     const { database } = await openEditForm();
