@@ -128,6 +128,11 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": timedelta(minutes=1),
         "options": {"expires": 60},
     },
+    "queue-interrupted-label-purchases": {
+        "task": "flipcrate.labels.tasks.queue_interrupted_purchases",
+        "schedule": timedelta(minutes=1),
+        "options": {"expires": 60},
+    },
     "refresh-plans": {
         "task": "flipcrate.teams.tasks.refresh_plans",
         "schedule": timedelta(minutes=5),

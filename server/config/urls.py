@@ -4,6 +4,7 @@ urlpatterns = [
     path("", include("flipcrate.api.urls")),
     path("", include("flipcrate.accounts.urls")),
     path("", include("flipcrate.inboxes.urls")),
+    path("", include("flipcrate.labels.urls")),
     path("", include("flipcrate.oauth.urls")),
     path("", include("flipcrate.sync.urls")),
     path("", include("flipcrate.teams.urls")),

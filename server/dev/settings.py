@@ -15,6 +15,7 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost):\d+$"]
 CORS_ALLOW_HEADERS = ["authorization", "content-type", "x-team-id"]
 
 EMAIL_BACKEND = "dev.outbox.RecordingEmailBackend"
+LABEL_BACKEND = "dev.labels.backend.FakeLabelBackend"
 RECEIPT_BACKEND = "dev.billing.FakeReceiptBackend"
 TRACKING_BACKEND = "dev.tracking.StoredTrackingBackend"
 MAILBOX_BACKENDS["imap"] = "dev.mail.mailbox.open_imap_mailbox"

@@ -11,6 +11,7 @@ export const endpoints = {
     labelPdf: id => `/labels/${id}/pdf`,
     labelPurchase: "/labels/buy",
     labelRates: "/labels/rates",
+    labelSharing: id => `/labels/${id}/sharing`,
     member: id => `/team/members/${id}`,
     members: "/team/members",
     membership: id => `/me/memberships/${id}`,

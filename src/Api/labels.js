@@ -37,7 +37,7 @@ export async function attachLabel(apiClient, { pdf, ...fields }) {
 }
 
 export async function setLabelSharing(apiClient, { id, isSharedWithPackers }) {
-    await apiClient.patch(endpoints.label(id), { isSharedWithPackers });
+    await apiClient.put(endpoints.labelSharing(id), { isSharedWithPackers });
 }
 
 export async function removeLabel(apiClient, { id }) {

@@ -3,6 +3,7 @@ from django.db import transaction
 from dev.demo.alerts import seed_alerts
 from dev.demo.expenses import seed_expenses
 from dev.demo.inboxes import seed_inboxes
+from dev.demo.labels import seed_labels
 from dev.demo.orders import seed_order_mail, seed_orders
 from dev.demo.places import seed_places
 from dev.demo.sales import seed_sales
@@ -30,5 +31,6 @@ def seed_demo_team() -> None:
     seed_inboxes(team=team)
     seed_orders(team=team)
     seed_sales(team=team)
+    seed_labels(team=team)
     seed_expenses(team=team)
     seed_alerts(team=team)

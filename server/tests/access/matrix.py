@@ -24,6 +24,10 @@ def admit_owner(status):
     return Statuses(status)
 
 
+def admit_managers(status):
+    return Statuses(status, status)
+
+
 def admit_members(status):
     return Statuses(status, status, status)
 
@@ -49,6 +53,12 @@ ENDPOINTS = {
     "POST /inboxes/{inboxes}/pause": admit_owner(200),
     "POST /inboxes/{inboxes}/resume": admit_owner(200),
     "POST /inboxes/{inboxes}/scan": admit_owner(200),
+    "POST /labels/attach": admit_managers(400),
+    "POST /labels/buy": admit_managers(400),
+    "POST /labels/rates": admit_managers(400),
+    "DELETE /labels/{labels}": admit_managers(204),
+    "GET /labels/{labels}/pdf": admit_members(200),
+    "PUT /labels/{labels}/sharing": admit_managers(200),
     "GET /me": admit_users(200),
     "PATCH /me": admit_users(400),
     "DELETE /me": admit_users(204),
@@ -72,7 +82,10 @@ ENDPOINTS = {
 }
 
 # For endpoints that validate the body before they look up the row in their path.
-REQUEST_BODIES = {"PATCH /team/members/{members}": {"role": "packer"}}
+REQUEST_BODIES = {
+    "PUT /labels/{labels}/sharing": {"isSharedWithPackers": False},
+    "PATCH /team/members/{members}": {"role": "packer"},
+}
 
 ALL_ACTIONS = ("create", "update", "delete")
 
@@ -96,6 +109,9 @@ ENTITIES = {
     "inboxes": EntityAccess(actions=()),
     "inventoryAdjustments": EntityAccess(),
     "inventoryItems": EntityAccess(),
+    "labels": EntityAccess(
+        actions=(), packer_fields="id saleId carrier trackingNumber isSharedWithPackers createdAt"
+    ),
     "members": EntityAccess(actions=(), is_shared_with_helpers=False),
     "orderItems": EntityAccess(),
     "orders": EntityAccess(),

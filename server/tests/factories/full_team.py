@@ -3,6 +3,7 @@ from datetime import date
 from flipcrate.alerts.models import AlertKind
 from flipcrate.sync.transactions import lock_team
 from tests.factories.expenses import ExpenseFactory
+from tests.factories.labels import LabelFactory
 from tests.factories.orders import RetailerRuleFactory
 from tests.factories.places import PlaceFactory
 from tests.factories.sales import SaleFactory
@@ -28,6 +29,7 @@ def create_row_per_entity(team):
                 team=team, kind="return", quantity=1, adjusted_on=DAY, recovered_amount=20
             ),
             "inventoryItems": lot,
+            "labels": LabelFactory(team=team, sale=sale),
             "members": InvitationFactory(team=team),
             "orderItems": order.items.get(),
             "orders": order,
