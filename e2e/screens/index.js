@@ -2,6 +2,7 @@ import { foundationScreens } from "./foundation";
 import { inboxScreens } from "./inboxes";
 import { orderScreens } from "./orders";
 import { packageScreens } from "./packages";
+import { reportScreens } from "./reports";
 import { salesScreens } from "./sales";
 import { teamScreens } from "./teams";
 
@@ -25,6 +26,7 @@ export const screens = [
     ...teamScreens,
     ...packageScreens,
     ...salesScreens,
+    ...reportScreens,
 ];
 
 export async function openScreen(

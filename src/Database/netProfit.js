@@ -1,26 +1,35 @@
 import { addMonths } from "../Domain/dates";
 import { deductExpenses } from "../Domain/netProfit";
 import { getPeriodRange, getYear, listMonths } from "../Domain/periods";
-import { listCategoryTotals } from "./expenses";
-import { getLedgerSummary } from "./ledger";
+import { summarizeLedger } from "../Domain/profit";
+import { sumBy } from "../Domain/sums";
+import { getExpenseTotalsByPeriod, listCategoryTotals } from "./expenses";
+import { getLedgerSummary, getSummariesByMonth } from "./ledger";
 
 const TREND_MONTH_COUNT = 5;
 
-/** Returns the ledger summary of `range` with its `expenseTotal` and `netProfit`. */
+/** Returns the ledger summary of `range` with its `categoryTotals`, `expenseTotal` and `netProfit`. */
 export async function getProfitSummary(database, range) {
-    return deductExpenses(
-        await getLedgerSummary(database, range),
-        await listCategoryTotals(database, range),
-    );
+    const ledgerSummary = await getLedgerSummary(database, range);
+    const categoryTotals = await listCategoryTotals(database, range);
+    const expenseTotal = sumBy(categoryTotals, total => total.amount);
+    return { ...deductExpenses(ledgerSummary, expenseTotal), categoryTotals };
 }
 
-function listMonthSummaries(database, firstMonth, monthCount) {
-    return Promise.all(
-        listMonths(firstMonth, monthCount).map(async month => ({
-            month,
-            ...(await getProfitSummary(database, getPeriodRange(month))),
-        })),
-    );
+async function listMonthSummaries(database, firstMonth, monthCount) {
+    const months = listMonths(firstMonth, monthCount);
+    const ledgerSummaries = await getSummariesByMonth(database, {
+        startDay: getPeriodRange(firstMonth).startDay,
+        endDay: getPeriodRange(months.at(-1)).endDay,
+    });
+    const expenseTotals = await getExpenseTotalsByPeriod(database);
+    return months.map(month => ({
+        month,
+        ...deductExpenses(
+            ledgerSummaries.get(month) ?? summarizeLedger([]),
+            expenseTotals.get(month) ?? 0,
+        ),
+    }));
 }
 
 /** Returns the summary of `year`, with those of its twelve `months`. */

@@ -1,10 +1,8 @@
 // Profit after expenses, as the Dashboard, Profit, Taxes and Export show it.
-import { sumBy } from "./sums";
 import { formatCount } from "./text";
 
 /** Adds `expenseTotal` and `netProfit` to a result of summarizeLedger. */
-export function deductExpenses(ledgerSummary, expenseRows) {
-    const expenseTotal = sumBy(expenseRows, row => row.amount);
+export function deductExpenses(ledgerSummary, expenseTotal) {
     return {
         ...ledgerSummary,
         expenseTotal,

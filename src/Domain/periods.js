@@ -46,3 +46,21 @@ export function formatPeriod(period, today) {
         ? formatMonthName(period)
         : dayjs(period).format("MMM YYYY");
 }
+
+/** Sorts `periods` newest first, with each year before its months. */
+export function sortPeriods(periods) {
+    const getSortKey = period => (isYear(period) ? `${period}-13` : period);
+    return [...periods].sort((first, second) =>
+        getSortKey(second).localeCompare(getSortKey(first)),
+    );
+}
+
+/** The range of `period`, ending `today` if the period is not over. */
+export function getElapsedRange(period, today) {
+    const range = getPeriodRange(period);
+    return today.startsWith(period) ? { ...range, endDay: today } : range;
+}
+
+export function getPreviousYear(day) {
+    return String(Number(getYear(day)) - 1);
+}

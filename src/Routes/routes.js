@@ -1,5 +1,7 @@
 import { MANAGER_ROLES } from "../Domain/roles";
 import { alertRoutes } from "../Screens/alerts/routes";
+import { expenseRoutes } from "../Screens/expenses/routes";
+import { exportRoutes } from "../Screens/export/routes";
 import { inboxRoutes } from "../Screens/inboxes/routes";
 import { inventoryRoutes } from "../Screens/inventory/routes";
 import { onboardingRoutes } from "../Screens/onboarding/routes";
@@ -7,10 +9,12 @@ import { packageRoutes } from "../Screens/packages/routes";
 import { packerRoutes } from "../Screens/packer/routes";
 import { placeRoutes } from "../Screens/places/routes";
 import { planRoutes } from "../Screens/plan/routes";
+import { profitRoutes } from "../Screens/profit/routes";
 import { rejectedEditRoutes } from "../Screens/rejectedEdits/routes";
 import { scannerRoutes } from "../Screens/scanner/routes";
 import { saleRoutes } from "../Screens/sales/routes";
 import { settingsRoutes } from "../Screens/settings/routes";
+import { taxRoutes } from "../Screens/taxes/routes";
 import { teamRoutes } from "../Screens/team/routes";
 import { dashboardRoutes } from "../Screens/dashboard/routes";
 import { orderRoutes } from "../Screens/orders/routes";
@@ -28,6 +32,10 @@ const routes = [
     ...planRoutes,
     ...rejectedEditRoutes,
     ...saleRoutes,
+    ...expenseRoutes,
+    ...profitRoutes,
+    ...taxRoutes,
+    ...exportRoutes,
     ...settingsRoutes,
     ...teamRoutes,
     ...orderRoutes,

@@ -13,6 +13,7 @@ const PickerField = ({
     icon,
     valueText,
     errorMessage,
+    hasChevron = true,
     onPress,
 }) => (
     <LabeledField label={label} hint={hint} errorMessage={errorMessage}>
@@ -22,7 +23,7 @@ const PickerField = ({
                 <AppText variant="input" numberOfLines={1} style={styles.value}>
                     {valueText}
                 </AppText>
-                <Icon icon={ChevronDown} />
+                {hasChevron && <Icon icon={ChevronDown} />}
             </FieldBox>
         </Touchable>
     </LabeledField>

@@ -1,0 +1,15 @@
+import { createSqlDataSet } from "./createSqlDataSet";
+
+export const expensesDataSet = createSqlDataSet({
+    columns: {
+        date: ["Date", "text"],
+        category: ["Category", "text"],
+        amount: ["Amount", "amount"],
+        currency: ["Currency", "text"],
+        note: ["Note", "text"],
+    },
+    selection: "date, category, amount, note",
+    source: "expenses",
+    condition: "date BETWEEN ? AND ?",
+    sortOrder: "date, createdAt, id",
+});

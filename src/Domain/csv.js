@@ -1,0 +1,45 @@
+// Writes CSV that Excel opens correctly. A cell format turns a non-null value into its text.
+import Papa from "papaparse";
+import { formatDecimal } from "./money";
+
+// Without it, Excel does not read the file as UTF-8.
+const BYTE_ORDER_MARK = "\ufeff";
+const FORMULA_START = /^\s*[=+\-@]/;
+// What Excel would read as a number or a date. It admits no quote, so it is safe inside ="…".
+const NUMERIC_IDENTIFIER = /^\d[\d ./E-]*$/i;
+
+/** Papa's `escapeFormulae` is not used, because it would also turn negative amounts into text. */
+function formatTextCell(text) {
+    return FORMULA_START.test(text) ? `'${text}` : text;
+}
+
+/** Excel keeps 15 digits of a number and drops its leading zeros, but shows ="…" unchanged. */
+function formatIdentifierCell(identifier) {
+    return NUMERIC_IDENTIFIER.test(identifier)
+        ? `="${identifier}"`
+        : formatTextCell(identifier);
+}
+
+const CELL_FORMATS = {
+    text: formatTextCell,
+    identifier: formatIdentifierCell,
+    amount: formatDecimal,
+    number: String,
+    flag: isSet => (isSet ? "Yes" : "No"),
+};
+
+/**
+ * `columns` maps each field of `rows` to its [heading, key of CELL_FORMATS].
+ * `defaultFields` supplies the fields that a row lacks.
+ */
+export function writeCsv(columns, rows, defaultFields = {}) {
+    const columnEntries = Object.entries(columns);
+    const headings = columnEntries.map(([, [heading]]) => heading);
+    const records = rows.map(row =>
+        columnEntries.map(([name, [, format]]) => {
+            const value = row[name] ?? defaultFields[name] ?? null;
+            return value === null ? "" : CELL_FORMATS[format](value);
+        }),
+    );
+    return BYTE_ORDER_MARK + Papa.unparse([headings, ...records]);
+}

@@ -1,0 +1,3 @@
+import TaxesScreen from "./TaxesScreen";
+
+export const taxRoutes = [{ name: "Taxes", component: TaxesScreen }];
