@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { buildInbox } from "../../../test/factories/inboxes";
 import { buildOrder } from "../../../test/factories/orders";
 import { pressButton, renderApp } from "../../../test/renderApp";
@@ -84,9 +84,12 @@ test("a revoked inbox marks the drawer entry", async () => {
 
     await pressButton("Open menu");
 
-    expect(
-        screen.getByText("Reconnect", { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    // The drawer's animation does not run in Jest, so its entries stay hidden.
+    const options = { includeHiddenElements: true };
+    const drawerEntry = screen
+        .getAllByRole("button", options)
+        .find(button => within(button).queryByText("Inboxes", options));
+    expect(drawerEntry).toHaveTextContent(/Reconnect/);
 });
 
 test("an inbox over the plan's limit leads to the plans", async () => {
