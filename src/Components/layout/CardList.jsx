@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../Config/theme";
 import { radii, spacing } from "../../Config/tokens";
@@ -50,6 +50,7 @@ function useScrollDirection() {
  * A recycled list of the rows in `query.data`, which need an `id`. It loads a paged query's next
  * page near the end. Rows share a card per section, or each get one with `hasSeparateCards`.
  * `getSection(row)` returns SectionHeader props. `floatingAction` is { label, onPress }.
+ * A change of `filterKey` scrolls back to the top.
  */
 const CardList = ({
     query,
@@ -60,10 +61,16 @@ const CardList = ({
     footer,
     emptyState,
     floatingAction,
+    filterKey,
 }) => {
     const styles = useStyles();
     const refreshControl = useRefreshControl();
     const { isScrollingDown, handleScroll } = useScrollDirection();
+    const listRef = useRef(null);
+
+    useEffect(() => {
+        listRef.current.scrollToTop({ animated: false });
+    }, [filterKey]);
 
     const renderEntry = ({ item: { section, row, isFirst, isLast } }) => {
         if (section) {
@@ -94,6 +101,7 @@ const CardList = ({
     return (
         <>
             <FlashList
+                ref={listRef}
                 data={buildEntries(query.data, getSection)}
                 renderItem={renderEntry}
                 keyExtractor={entry => entry.key}
