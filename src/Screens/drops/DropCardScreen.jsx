@@ -21,7 +21,7 @@ const DropCardScreen = ({ route }) => {
     );
     const getFigures = showsAmounts => ({
         headline: `${formatNumber(drop.placedCount - drop.canceledCount)} of ${formatNumber(drop.placedCount)}`,
-        caption: "orders stuck",
+        caption: "orders went through",
         stats: [
             { label: "Stick rate", value: formatStickRate(drop) },
             { label: "Units", value: formatNumber(unitCount) },

@@ -12,7 +12,7 @@ const DropRow = ({ drop, isExpanded, onPress }) => {
     const calendar = useCalendar();
     return (
         <ListRow
-            isMultiline
+            isMultiline={isExpanded}
             aria-expanded={isExpanded}
             accessibilityHint={drop.retailer}
             leading={<Monogram name={drop.retailer} />}

@@ -1,7 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useFieldArray } from "react-hook-form";
 import Button from "../../Components/Button";
-import Card from "../../Components/Card";
 import FieldRow from "../../Components/forms/FieldRow";
 import QuantityField from "../../Components/forms/QuantityField";
 import TextField from "../../Components/forms/TextField";
@@ -24,47 +23,46 @@ const ItemSection = ({ index, isSaved, onRemove }) => {
                 onPress: removalSheet.open,
             }}
         >
-            <Card isPadded>
-                <TextField
-                    name={`${path}.title`}
-                    label="Item name"
-                    autoCapitalize="words"
+            <TextField
+                name={`${path}.title`}
+                label="Item name"
+                autoCapitalize="words"
+                nextName={`${path}.unitPrice`}
+            />
+            <FieldRow>
+                <QuantityField
+                    name={`${path}.quantity`}
+                    label="Quantity"
                     nextName={`${path}.unitPrice`}
                 />
-                <FieldRow>
-                    <QuantityField
-                        name={`${path}.quantity`}
-                        label="Quantity"
-                        nextName={`${path}.unitPrice`}
-                    />
-                    <OrderAmountField
-                        name={`${path}.unitPrice`}
-                        label="Price each"
-                        nextName={`${path}.variant`}
-                    />
-                </FieldRow>
-                <FieldRow>
-                    <TextField
-                        name={`${path}.variant`}
-                        label="Size or color"
-                        nextName={`${path}.sku`}
-                    />
-                    <TextField
-                        name={`${path}.sku`}
-                        label="SKU"
-                        autoCapitalize="characters"
-                        autoCorrect={false}
-                    />
-                </FieldRow>
-                {isSaved && (
-                    <TextField
-                        name={`${path}.canceledQuantity`}
-                        label="Canceled units"
-                        inputMode="numeric"
-                        selectTextOnFocus
-                    />
-                )}
-            </Card>
+                <OrderAmountField
+                    name={`${path}.unitPrice`}
+                    label="Price each"
+                    nextName={`${path}.variant`}
+                />
+            </FieldRow>
+            <FieldRow>
+                <TextField
+                    name={`${path}.variant`}
+                    label="Size or color"
+                    nextName={`${path}.sku`}
+                />
+                <TextField
+                    name={`${path}.sku`}
+                    label="SKU"
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                />
+            </FieldRow>
+            {isSaved && (
+                <TextField
+                    name={`${path}.canceledQuantity`}
+                    label="Canceled units"
+                    inputMode="numeric"
+                    selectTextOnFocus
+                />
+            )}
+
             <ConfirmSheet
                 {...removalSheet.props}
                 title={`Remove item ${itemNumber}?`}

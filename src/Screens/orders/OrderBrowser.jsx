@@ -87,6 +87,7 @@ const OrderBrowser = ({
         <ScreenLayout query={ordersQuery} {...layoutProps} {...modeProps}>
             <CardList
                 query={ordersQuery}
+                filterKey={JSON.stringify(filter)}
                 renderRow={renderOrder}
                 getSection={getSection}
                 header={
