@@ -1,5 +1,6 @@
 import { foundationScreens } from "./foundation";
 import { inboxScreens } from "./inboxes";
+import { labelScreens } from "./labels";
 import { orderScreens } from "./orders";
 import { packageScreens } from "./packages";
 import { reportScreens } from "./reports";
@@ -26,6 +27,7 @@ export const screens = [
     ...teamScreens,
     ...packageScreens,
     ...salesScreens,
+    ...labelScreens,
     ...reportScreens,
 ];
 

@@ -7,13 +7,21 @@ const SELECT_LABELS = `
     SELECT labels.*, title, variant, quantity, platform, soldAt, shipState
     FROM labels CROSS JOIN sales ON sales.id = labels.saleId`;
 
-/** Returns a label with its sale's item and ship state, or null. */
-export async function getLabel(database, id) {
+async function selectLabel(database, column, value) {
     const [row] = await database.execute(
-        `${SELECT_LABELS} WHERE labels.id = ?`,
-        [id],
+        `${SELECT_LABELS} WHERE labels.${column} = ?`,
+        [value],
     );
     return row ? decodeRow(labelsTable, row) : null;
+}
+
+/** Returns a label with its sale's item and ship state, or null. */
+export function getLabel(database, id) {
+    return selectLabel(database, "id", id);
+}
+
+export function findSaleLabel(database, saleId) {
+    return selectLabel(database, "saleId", saleId);
 }
 
 /** Returns the page after `lastLabel`, newest first. */

@@ -77,7 +77,6 @@ export async function countUnshipped(database) {
     const [counts] = await database.execute(
         `SELECT count(*) FILTER (WHERE shipState = 'to_pack') AS toPack,
             count(*) FILTER (WHERE shipState = 'packed') AS packed,
-            count(labels.id) AS labeled,
             count(*) - count(labels.id) AS unlabeled
          FROM ${SHIPMENTS} WHERE ${IS_UNSHIPPED}`,
     );

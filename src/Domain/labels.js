@@ -3,6 +3,7 @@ import { z } from "zod";
 import { trackingNumberSchema } from "./barcodes";
 import { BUYER_SCHEMAS } from "./saleForm";
 import { formatBuyerAddress } from "./sales";
+import { abbreviateIdentifier, joinDetails } from "./text";
 
 const MAX_PDF_BYTE_COUNT = 10 * 1024 * 1024;
 
@@ -21,7 +22,7 @@ export const recipientSchema = z.object({
 export const attachmentSchema = z.object({
     pdf: z
         .object(
-            { name: z.string(), size: z.number().nullable() },
+            { size: z.number().nullable(), formPart: z.unknown() },
             "Choose the label’s PDF.",
         )
         .refine(
@@ -40,6 +41,14 @@ export function formatDestination({ buyerCity, buyerState }) {
 /** "USPS Ground Advantage", for a rate or a label. An attached label may have neither part. */
 export function formatService({ carrier, service }) {
     return [carrier, service].filter(Boolean).join(" ");
+}
+
+/** "USPS …0017 · Ground Advantage" */
+export function formatLabelSummary({ carrier, service, trackingNumber }) {
+    return joinDetails(
+        `${carrier} ${abbreviateIdentifier(trackingNumber)}`.trim(),
+        service,
+    );
 }
 
 /** Returns the StatusPill props that tell a packer whether they can print the label. */

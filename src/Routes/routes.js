@@ -4,6 +4,7 @@ import { expenseRoutes } from "../Screens/expenses/routes";
 import { exportRoutes } from "../Screens/export/routes";
 import { inboxRoutes } from "../Screens/inboxes/routes";
 import { inventoryRoutes } from "../Screens/inventory/routes";
+import { labelRoutes } from "../Screens/labels/routes";
 import { onboardingRoutes } from "../Screens/onboarding/routes";
 import { packageRoutes } from "../Screens/packages/routes";
 import { packerRoutes } from "../Screens/packer/routes";
@@ -44,6 +45,7 @@ const routes = [
     ...alertRoutes,
     ...packageRoutes,
     ...scannerRoutes,
+    ...labelRoutes,
     ...packerRoutes,
 ];
 

@@ -6,7 +6,10 @@ export const usePreferencesStore = create(set => ({
     // "system", "light" or "dark".
     appearance: "system",
     hasRequestedNotifications: false,
+    // The place that labels ship from.
+    senderPlaceId: null,
 
     toggleMasking: () => set(state => ({ isMasked: !state.isMasked })),
     setAppearance: appearance => set({ appearance }),
+    setSenderPlaceId: senderPlaceId => set({ senderPlaceId }),
 }));

@@ -11,12 +11,11 @@ import ScreenLayout from "../../Components/layout/ScreenLayout";
 import PrivacyButton from "../../Components/privacy/PrivacyButton";
 import { useIsMasked } from "../../Components/privacy/useMasking";
 import { useSheet } from "../../Components/sheets/useSheet";
-import SummaryStrip from "../../Components/SummaryStrip";
 import { useUser } from "../../Config/team";
-import { usePagedQuery, useTotalsQuery } from "../../Database/hooks";
-import { countUnshipped, listUnshipped } from "../../Database/shipments";
-import { formatNumber } from "../../Domain/text";
+import { usePagedQuery } from "../../Database/hooks";
+import { listUnshipped } from "../../Database/shipments";
 import { useSyncStore } from "../../stores/syncStore";
+import ShippingSummary from "../labels/ShippingSummary";
 import AccountSheet from "../settings/AccountSheet";
 import LabelSheet from "./LabelSheet";
 import RejectedEditsSection from "./RejectedEditsSection";
@@ -25,25 +24,6 @@ import ShipmentCard from "./ShipmentCard";
 const SECTIONS = {
     to_pack: { title: "To pack" },
     packed: { title: "Ready to ship" },
-};
-
-const PackerSummary = () => {
-    const counts = useTotalsQuery(["unshippedCounts"], countUnshipped).data;
-    const formatFigure = name => counts && formatNumber(counts[name]);
-
-    return (
-        <SummaryStrip
-            items={[
-                {
-                    label: "To pack",
-                    value: formatFigure("toPack"),
-                    isHighlighted: true,
-                },
-                { label: "Packed", value: formatFigure("packed") },
-                { label: "Needs a label", value: formatFigure("unlabeled") },
-            ]}
-        />
-    );
 };
 
 const PackerHomeScreen = ({ navigation }) => {
@@ -74,7 +54,7 @@ const PackerHomeScreen = ({ navigation }) => {
                         />
                     </>
                 }
-                header={<PackerSummary />}
+                header={<ShippingSummary />}
                 query={shipmentsQuery}
                 footer={
                     <Button

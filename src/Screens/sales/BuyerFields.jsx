@@ -20,10 +20,10 @@ const CODE_PROPS = {
     autoCapitalize: "characters",
 };
 
-const BuyerFields = () => {
+const BuyerFields = ({ isRequired = false }) => {
     const { getValues } = useFormContext();
-    const [isExpanded, setIsExpanded] = useState(() =>
-        getValues(BUYER_FIELD_NAMES).some(Boolean),
+    const [isExpanded, setIsExpanded] = useState(
+        () => isRequired || getValues(BUYER_FIELD_NAMES).some(Boolean),
     );
 
     if (!isExpanded) {

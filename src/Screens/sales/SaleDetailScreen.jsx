@@ -13,6 +13,7 @@ import ListRow from "../../Components/ListRow";
 import PostalAddress from "../../Components/privacy/PostalAddress";
 import PrivacyButton from "../../Components/privacy/PrivacyButton";
 import { formatBuyerAddress } from "../../Domain/sales";
+import SaleLabelCard from "../labels/SaleLabelCard";
 import SaleActions from "./SaleActions";
 import SaleBreakdown from "./SaleBreakdown";
 import SaleHero from "./SaleHero";
@@ -43,6 +44,7 @@ const SaleDetails = ({ sale }) => {
             )}
             <SaleProgressCard sale={sale} />
             <SaleBreakdown sale={sale} />
+            <SaleLabelCard sale={sale} />
             {Boolean(sale.buyerName || buyerAddress) && (
                 <Card>
                     <ListRow

@@ -6,21 +6,15 @@ import { StyleSheet } from "react-native";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import Divider from "../../Components/Divider";
-import ItemIcon from "../../Components/ItemIcon";
-import ListRow from "../../Components/ListRow";
 import OptionSheet from "../../Components/sheets/OptionSheet";
 import { useSheet } from "../../Components/sheets/useSheet";
 import StatusStepper from "../../Components/StatusStepper";
 import Touchable from "../../Components/Touchable";
-import { useCalendar } from "../../Config/team";
 import { spacing } from "../../Config/tokens";
 import { useLocalMutation } from "../../Database/hooks";
 import { setShipState } from "../../Database/sales";
-import { formatDay } from "../../Domain/dateLabels";
-import { formatProductName } from "../../Domain/products";
-import { describeVenue } from "../../Domain/sales";
 import { SHIP_STATES } from "../../Domain/shipStates";
-import { formatNumber, joinDetails } from "../../Domain/text";
+import SoldItemRow from "./SoldItemRow";
 
 const ICONS = { to_pack: ClipboardList, packed: Package, shipped: Truck };
 
@@ -33,7 +27,6 @@ const STEPS = Object.entries(SHIP_STATES).map(([value, { label }]) => ({
 /** The sold item and how far it is toward the buyer. */
 const SaleProgressCard = ({ sale }) => {
     const navigation = useNavigation();
-    const calendar = useCalendar();
     const stateSheet = useSheet();
     const stateChange = useLocalMutation(setShipState);
     const currentIndex = STEPS.findIndex(
@@ -46,14 +39,9 @@ const SaleProgressCard = ({ sale }) => {
 
     return (
         <Card>
-            <ListRow
+            <SoldItemRow
                 isMultiline
-                leading={<ItemIcon title={sale.title} />}
-                title={formatProductName(sale)}
-                subtitle={joinDetails(
-                    `${formatNumber(sale.quantity)} sold ${describeVenue(sale.platform)}`,
-                    formatDay(sale.soldAt, calendar),
-                )}
+                sale={sale}
                 onPress={() =>
                     navigation.navigate("ProductDetail", {
                         inventoryItemId: sale.inventoryItemId,
