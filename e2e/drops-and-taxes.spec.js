@@ -5,6 +5,7 @@ import {
     openOrder,
     signInWithMail,
 } from "./support/orders";
+import { chooseYear, createTradingYear, LAST_YEAR } from "./support/reports";
 import {
     createLot,
     expectFigure,
@@ -165,4 +166,43 @@ test("an edited fee rule sets the break-even price and the estimate, but not a t
     expect(await account.listRows("feeRules")).toMatchObject([
         { platform: "eBay", basisPoints: 2000 },
     ]);
+});
+
+test("the tax summary lists a year in the order of Schedule C", async ({
+    phone,
+}) => {
+    await createTradingYear(await phone.signIn());
+
+    await phone.openMenuEntry("Taxes");
+    await chooseYear(phone, LAST_YEAR);
+
+    for (const [label, amount] of [
+        ["Gross receipts", "$120.00"],
+        ["Refunds", "$40.00"],
+        ["Beginning inventory", "$20.00"],
+        ["Purchases", "$40.00"],
+        ["Ending inventory", "$36.00"],
+        ["Cost of goods sold", "$24.00"],
+        ["Platform fees", "$11.10"],
+        ["Shipping to buyers", "$12.50"],
+        ["Supplies", "$6.00"],
+        ["Net profit", "$26.40"],
+    ]) {
+        await expectFigure(phone, label, amount);
+    }
+    await expect(phone.getText("Nothing to fix")).toBeVisible();
+});
+
+test("the tax summary links to a purchase without a cost", async ({
+    phone,
+}) => {
+    await createLot(await phone.signIn(), {
+        unitCost: null,
+        purchasedOn: `${LAST_YEAR}-06-01`,
+    });
+
+    await phone.openMenuEntry("Taxes");
+    await phone.pressButton(/^1 purchase needs a cost/);
+
+    await expect(phone.getButton(/^Prismatic.*Needs cost/)).toBeVisible();
 });

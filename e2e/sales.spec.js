@@ -1,4 +1,13 @@
 import { readFile } from "node:fs/promises";
+import { sumColumn } from "../test/csv";
+import {
+    addExpense,
+    chooseOption,
+    chooseYear,
+    createTradingYear,
+    exportEverything,
+    LAST_YEAR,
+} from "./support/reports";
 import {
     createLot,
     expectFigure,
@@ -108,4 +117,61 @@ test("a success card is shared as a PNG image", async ({ phone }) => {
 
     const image = await readFile(await (await downloadEvent).path());
     expect(image.toString("ascii", 1, 4)).toBe("PNG");
+});
+
+test("acceptance check 7: that sale and an expense of 6 leave the month a profit of 5", async ({
+    phone,
+}) => {
+    await createLot(await phone.signIn());
+    await openLogSale(phone);
+    await fillSale(phone);
+    await phone.pressButton("Save sale");
+    await expectFigure(phone, "Sales profit", "$11.00");
+    await addExpense(phone, "6");
+
+    await phone.openMenuEntry("Home");
+    await phone.pressButton(/profit \$5\.00/);
+
+    await expect(phone.getText("+$5.00")).toBeVisible();
+    await expectFigure(phone, "This year, after expenses", "$5.00");
+});
+
+test("acceptance check 12: an expense added offline shows at once and syncs after reconnecting", async ({
+    phone,
+}) => {
+    const account = await phone.signIn();
+    await phone.setControls({ isOffline: true });
+
+    await addExpense(phone, "6");
+
+    await expectFigure(phone, "Spent this month", "$6.00");
+    expect(await account.listRows("expenses")).toEqual([]);
+
+    await phone.setControls({ isOffline: false });
+    await phone.waitForSync();
+
+    expect(await account.listRows("expenses")).toMatchObject([
+        { category: "Supplies", amount: "6.00", note: "Boxes" },
+    ]);
+});
+
+test("an offline export adds up to the year on Profit", async ({ phone }) => {
+    await createTradingYear(await phone.signIn({ plan: "basic" }));
+    await phone.openMenuEntry("Profit");
+    await chooseYear(phone, LAST_YEAR);
+    await expectFigure(phone, `${LAST_YEAR}, after expenses`, "$26.40");
+
+    await phone.setControls({ isOffline: true });
+    await phone.openMenuEntry("Export");
+    await chooseOption(phone, "Last year");
+    const { sales, expenses, taxes } = await exportEverything(phone);
+
+    expect(sumColumn(sales, "Profit") - sumColumn(expenses, "Amount")).toBe(
+        26_40,
+    );
+    expect(taxes.at(-1)).toMatchObject({
+        Description: "Net profit",
+        Amount: "26.40",
+    });
+    expect(expenses).toMatchObject([{ Note: "'=Pokémon sleeves" }]);
 });
