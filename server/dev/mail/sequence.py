@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from dev.mail.compose import FakeEmail, FakeItem
 from dev.models import FakeMessage
-from flipcrate.parsing.tracking_numbers import detect_carrier
+from dev.tracking_numbers import build_tracking_number
 
 ORDER_NUMBER_PREFIX = "77042"
 # One cycle: the first order is delivered and the second is canceled.
@@ -30,19 +30,14 @@ def build_next_email(address: str) -> FakeEmail:
     order_offset, kind = CYCLE_STEPS[step_index]
     order_index = 2 * cycle_index + order_offset
     sender, item = PURCHASES[order_index % len(PURCHASES)]
-    order_number = f"{ORDER_NUMBER_PREFIX}{crc32(address.encode()) % 1000:03}{order_index:04}"
+    # Each address has its own range, so that two inboxes of one team share no order.
+    serial = crc32(address.encode()) % 1000 * 10_000 + order_index
+    tracking_number = build_tracking_number(carrier="UPS", serial=serial)
     return FakeEmail(
         kind=kind,
         sender=sender,
-        order_number=order_number,
+        order_number=f"{ORDER_NUMBER_PREFIX}{serial:07}",
         items=[item],
-        tracking_number=build_ups_number(int(order_number))
-        if kind in ("shipping", "delivery")
-        else "",
+        tracking_number=tracking_number if kind in ("shipping", "delivery") else "",
         eta=timezone.localdate() + timedelta(days=2) if kind == "shipping" else None,
     )
-
-
-def build_ups_number(serial_number: int) -> str:
-    numbers = (f"1Z{serial_number:015}{check_digit}" for check_digit in range(10))
-    return next(number for number in numbers if detect_carrier(number))
