@@ -1,3 +1,14 @@
+import { readFile } from "node:fs/promises";
+
+import { readExposedText } from "./support/inspection";
+import {
+    buyLabel,
+    createSaleToShip,
+    fetchSamplePdf,
+    fillParcel,
+    getDrawnPdfPage,
+} from "./support/labels";
+import { expectFigure } from "./support/sales";
 import { createEmailAddress, listSentEmails } from "./support/server";
 import {
     createOwnerAccount,
@@ -21,7 +32,7 @@ function expectLocalPlaces(phone, labels) {
     // toPass also retries a read that fails while the phone replaces its database.
     return expect(async () =>
         expect(await readPlaces()).toEqual(labels.map(label => ({ label }))),
-    ).toPass();
+    ).toPass({ timeout: 30_000 });
 }
 
 async function joinTeamWithPlace(phone) {
@@ -170,4 +181,109 @@ test("deleting the account clears both of the owner’s phones and the server", 
     await expect.poll(() => listDatabaseFiles(secondPhone)).toEqual([]);
     const newAccount = await phone.signIn({ email: account.email });
     expect(await newAccount.listRows("places")).toEqual([]);
+});
+
+test("acceptance 9: a packer reaches only Packer Home and Scanner, and sees no price", async ({
+    phone,
+}) => {
+    const { owner } = await joinTeam(phone, "packer");
+    const label = await buyLabel(owner, await createSaleToShip(owner));
+
+    await expect(phone.getText("Label ready")).toBeVisible();
+    const homeText = await readExposedText(phone.page);
+    await phone.pressButton("Scan a package");
+    await phone.callPreview("showBarcode", label.trackingNumber);
+    await expect(phone.getText("Sale found")).toBeVisible();
+
+    expect(homeText + (await readExposedText(phone.page))).not.toMatch(
+        /\$|\d\.\d\d/,
+    );
+    expect(
+        (await phone.callPreview("listRouteNames", "packer")).sort(),
+    ).toEqual(["PackerHome", "Scanner"]);
+    expect(
+        await phone.callPreview(
+            "executeSql",
+            "SELECT price, fees, shippingCost, cost FROM sales, labels",
+        ),
+    ).toEqual([{ price: null, fees: null, shippingCost: null, cost: null }]);
+});
+
+test("a packer packs and ships offline", async ({ phone }) => {
+    const { owner } = await joinTeam(phone, "packer");
+    await createSaleToShip(owner);
+    await expect(phone.getText("To Portland, OR")).toBeVisible();
+    await phone.setControls({ isOffline: true });
+
+    await phone.pressButton("Mark packed");
+    await phone.pressButton("Mark shipped");
+    await expect(phone.getText("Nothing to ship")).toBeVisible();
+    expect(await owner.listRows("sales")).toMatchObject([
+        { shipState: "to_pack" },
+    ]);
+
+    await phone.setControls({ isOffline: false });
+    await expect
+        .poll(() => owner.listRows("sales"))
+        .toMatchObject([{ shipState: "shipped" }]);
+});
+
+test("after a refusal, a double tap buys one label whose cost reaches the sale", async ({
+    phone,
+}) => {
+    const owner = await phone.signIn({ plan: "basic" });
+    await owner.createRow("places", WAREHOUSE);
+    const saleId = await createSaleToShip(owner, { buyerStreet: "PO Box 12" });
+    await phone.openTab("Sales");
+    await phone.pressButton(/Prismatic.*To pack/);
+    await phone.pressButton(/^Buy a shipping label/);
+    await fillParcel(phone, { weight: "3,5", boxSize: "12x9x8" });
+
+    await phone.page.getByRole("radio", { name: /^UPS Ground/ }).click();
+    await phone.pressButton("Buy label for $14.86");
+    await expect(
+        phone.getText(/^UPS doesn’t deliver to PO boxes/),
+    ).toBeVisible();
+
+    await phone.page.getByRole("radio", { name: /^USPS Ground/ }).click();
+    await phone.getButton("Buy label for $11.20").dblclick();
+    await expect(getDrawnPdfPage(phone)).toBeVisible();
+
+    await phone.pressButton("Back");
+    await expectFigure(phone, "Shipping", "−$11.20");
+    expect(await owner.listRows("labels")).toHaveLength(1);
+    expect(await owner.listRows("packages")).toMatchObject([
+        { saleId, direction: "outbound", carrier: "USPS" },
+    ]);
+});
+
+test("a marketplace’s label is attached, printed and removed", async ({
+    phone,
+}) => {
+    const owner = await phone.signIn({ plan: "basic" });
+    await createSaleToShip(owner);
+    const buffer = await fetchSamplePdf();
+    await phone.openTab("Sales");
+    await phone.pressButton(/Prismatic.*To pack/);
+    await phone.pressButton(/^Attach a label/);
+
+    const fileChooser = phone.page.waitForEvent("filechooser");
+    await phone.pressButton(/^Choose a PDF/);
+    await (
+        await fileChooser
+    ).setFiles({ name: "eBay label.pdf", mimeType: "application/pdf", buffer });
+    await phone.fillField("Tracking number", "1Z 999 AA1 01 2345 6784");
+    await phone.pressButton("Attach label");
+
+    const download = phone.page.waitForEvent("download");
+    await phone.pressButton("Print or share");
+    expect(await readFile(await (await download).path())).toEqual(buffer);
+    expect(await owner.listRows("packages")).toMatchObject([
+        { carrier: "UPS", direction: "outbound" },
+    ]);
+
+    await phone.pressButton("Remove label");
+    await phone.pressButton("Remove");
+    await expect(phone.getText("Attach a label")).toBeVisible();
+    expect(await owner.listRows("packages")).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { createLot, getPastDay } from "./sales";
+import { createOwnerAccount } from "./teams";
 
 /** Creates an unshipped sale with a buyer's address, and returns its ID. */
 export async function createSaleToShip(account, fields) {
@@ -23,6 +24,45 @@ export async function createSaleToShip(account, fields) {
         ...fields,
     });
     return sale.id;
+}
+
+/** Buys the cheapest label through the API, and returns it. */
+export async function buyLabel({ apiClient, createRow }, saleId) {
+    const place = await createRow("places", {
+        label: "Home",
+        addressText: "418 Alder Row, Columbus, OH",
+        postalCode: "43215",
+    });
+    const { data: rates } = await apiClient.post("/labels/rates", {
+        saleId,
+        placeId: place.id,
+        recipient: {
+            name: "Dana Whitlock",
+            street: "92 Juniper Ct",
+            city: "Portland",
+            state: "OR",
+            postalCode: "97211",
+        },
+        parcel: {
+            weightPounds: 3.5,
+            lengthInches: 12,
+            widthInches: 9,
+            heightInches: 8,
+        },
+    });
+    return (await apiClient.post("/labels/buy", { rateToken: rates[0].token }))
+        .data;
+}
+
+/** Returns the bytes of a label that a new team has bought. */
+export async function fetchSamplePdf() {
+    const account = await createOwnerAccount("basic");
+    const { id } = await buyLabel(account, await createSaleToShip(account));
+    return (
+        await account.apiClient.get(`/labels/${id}/pdf`, {
+            responseType: "arraybuffer",
+        })
+    ).data;
 }
 
 export async function fillParcel(
