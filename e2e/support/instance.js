@@ -1,7 +1,7 @@
 // The addresses of the test server. Runs with different E2E_INSTANCE values (1 to 15) share nothing.
 const instanceIndex = Number(process.env.E2E_INSTANCE ?? 15);
 
-function replacePath(url, path) {
+export function replacePath(url, path) {
     return Object.assign(new URL(url), { pathname: `/${path}` }).href;
 }
 

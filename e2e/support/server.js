@@ -22,12 +22,12 @@ export async function listSentEmails(recipient) {
 }
 
 /** Acts on the server as the user of `session`, like a second phone. */
-export function createAccount(session) {
+export function createAccount(session, baseURL = apiUrl) {
     const { email, memberships } = session.user;
     const teamId = memberships[0].team.id;
     const apiClient = axios.create({
         ...CLIENT_OPTIONS,
-        baseURL: apiUrl,
+        baseURL,
         headers: {
             ...CLIENT_OPTIONS.headers,
             Authorization: `Bearer ${session.tokens.accessToken}`,
@@ -72,7 +72,7 @@ export function createAccount(session) {
 
         /** Delivers a FakeEmail (server/dev/mail/compose.py) to that mailbox. */
         deliverEmail: (fakeEmail, { scan = true } = {}) =>
-            devClient.post(`/mailboxes/${email}/emails`, fakeEmail, {
+            apiClient.post(`/dev/mailboxes/${email}/emails`, fakeEmail, {
                 params: { scan },
             }),
     };
