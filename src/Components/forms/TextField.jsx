@@ -11,6 +11,7 @@ import LabeledField from "./LabeledField";
 /**
  * The text value `name` of the enclosing form. The return key moves to the field `nextName`.
  * With the privacy eye on, `mask` replaces the value until the field has focus.
+ * Without `showsError`, the caller shows the field's error message.
  */
 const TextField = ({
     name,
@@ -19,6 +20,7 @@ const TextField = ({
     icon,
     mask,
     nextName,
+    showsError = true,
     leading,
     trailing,
     style,
@@ -41,7 +43,7 @@ const TextField = ({
         <LabeledField
             label={label}
             hint={hint}
-            errorMessage={fieldState.error?.message}
+            errorMessage={showsError && fieldState.error?.message}
         >
             <FieldBox isFocused={isFocused} isInvalid={fieldState.invalid}>
                 {icon ? <Icon icon={icon} /> : leading}
