@@ -1,0 +1,95 @@
+import { openTestDatabase } from "../../test/database";
+import { buildInbox } from "../../test/factories/inboxes";
+import { buildLot } from "../../test/factories/inventory";
+import { buildOrder, buildRefundEmail } from "../../test/factories/orders";
+import { buildSale } from "../../test/factories/sales";
+import { getPeriodRange } from "../Domain/periods";
+import { listTaxProblems } from "./taxProblems";
+
+async function listProblems(rows) {
+    return listTaxProblems(
+        await openTestDatabase(rows),
+        getPeriodRange("2026"),
+        "America/New_York",
+    );
+}
+
+test.each([
+    [
+        "uncostedLots",
+        {
+            inventoryItems: [
+                buildLot({ unitCost: null, purchasedOn: "2025-06-01" }),
+            ],
+        },
+    ],
+    [
+        "uncostedSales",
+        {
+            inventoryItems: [buildLot({ unitCost: null })],
+            sales: [buildSale()],
+        },
+    ],
+    [
+        "misdatedLots",
+        {
+            inventoryItems: [buildLot({ purchasedOn: "2027-01-02" })],
+            sales: [buildSale()],
+        },
+    ],
+    [
+        "misdatedLots",
+        {
+            inventoryItems: [buildLot()],
+            sales: [buildSale({ soldAt: "2025-12-31" })],
+        },
+    ],
+    ["ordersToReview", { orders: [buildOrder({ needsReview: true })] }],
+    ["emailsToReview", { sourceEmails: [buildRefundEmail(5_00, [])] }],
+    ["stoppedInboxes", { inboxes: [buildInbox({ status: "revoked" })] }],
+    ["unscannedMail", { inboxes: [buildInbox()] }],
+])("%s is reported (case %#)", async (kind, rows) => {
+    expect(await listProblems(rows)).toContainEqual(
+        expect.objectContaining({ kind, count: 1 }),
+    );
+});
+
+test.each([
+    [
+        "a later lot without a cost",
+        {
+            inventoryItems: [
+                buildLot({ unitCost: null, purchasedOn: "2027-01-01" }),
+            ],
+        },
+    ],
+    [
+        "a sale before its purchase in one year",
+        {
+            inventoryItems: [buildLot()],
+            sales: [buildSale({ soldAt: "2026-01-01" })],
+        },
+    ],
+    [
+        "a personal order to review",
+        { orders: [buildOrder({ needsReview: true, isPersonal: true })] },
+    ],
+    [
+        "an inbox paused after the year",
+        {
+            inboxes: [
+                buildInbox({
+                    status: "paused",
+                    lastScanAt: "2027-02-01T00:00:00Z",
+                    scannedSince: "2025-01-01T05:00:00Z",
+                }),
+            ],
+        },
+    ],
+    [
+        "an inbox scanned since January 1",
+        { inboxes: [buildInbox({ scannedSince: "2026-01-01T05:00:00Z" })] },
+    ],
+])("%s is no problem", async (_, rows) => {
+    expect(await listProblems(rows)).toEqual([]);
+});
