@@ -96,7 +96,7 @@ export const camera = {
 
 const SCENE_STYLE = {
     position: "absolute",
-    top: "34%",
+    top: "40%",
     width: "100%",
     transform: "translateY(-50%)",
 };

@@ -4,13 +4,18 @@ import {
 } from "../Domain/barcodes";
 import { getCurrentInstant } from "../Domain/dates";
 import { createRow, deleteRow, updateRow } from "../Sync/edits";
-import { findPackageByNumber } from "./packages";
+import { findPackageByNumber, listOrderPackages } from "./packages";
 import { getRow } from "./rows";
 import { packagesTable } from "./tables/packages";
 
+/** Predicts the `deliveredAt` that the server derives from a new `status`. */
+function predictDelivery({ status }) {
+    const deliveredAt = status === "delivered" ? getCurrentInstant() : null;
+    return status ? { deliveredAt } : {};
+}
+
 /** Returns the new package's ID. */
 export function createPackage(transaction, fields) {
-    const createdAt = getCurrentInstant();
     return createRow(transaction, packagesTable, fields, {
         direction: "inbound",
         status: "pending",
@@ -18,20 +23,30 @@ export function createPackage(transaction, fields) {
         orderIds: [],
         orderItemIds: [],
         isStorePickup: false,
-        createdAt,
-        deliveredAt: fields.status === "delivered" ? createdAt : null,
+        createdAt: getCurrentInstant(),
         events: [],
+        ...predictDelivery(fields),
     });
 }
 
-/** Links `orderId` to the package that has the number, or to a new one. */
+/**
+ * Gives the number to the order's package that has none. Otherwise links `orderId` to the package
+ * that has the number, or to a new one.
+ */
 export async function addOrderPackage(transaction, { orderId, ...fields }) {
-    const parcel = await findPackageByNumber(
+    const orderPackages = await listOrderPackages(transaction, orderId);
+    const unnumbered = orderPackages.find(
+        ({ trackingNumber, isStorePickup }) =>
+            !trackingNumber && !isStorePickup,
+    );
+    const tracked = await findPackageByNumber(
         transaction,
         listTrackingCandidates(fields.trackingNumber),
     );
-    if (parcel) {
-        const { id, trackingNumber, orderIds } = parcel;
+    if (unnumbered) {
+        await updatePackage(transaction, { ...fields, id: unnumbered.id });
+    } else if (tracked) {
+        const { id, trackingNumber, orderIds } = tracked;
         await updatePackage(transaction, {
             ...fields,
             id,
@@ -44,7 +59,13 @@ export async function addOrderPackage(transaction, { orderId, ...fields }) {
 }
 
 export function updatePackage(transaction, { id, ...fields }) {
-    return updateRow(transaction, packagesTable, id, fields);
+    return updateRow(
+        transaction,
+        packagesTable,
+        id,
+        fields,
+        predictDelivery(fields),
+    );
 }
 
 export function deletePackage(transaction, id) {
@@ -53,13 +74,7 @@ export function deletePackage(transaction, id) {
 
 export async function markPackagesDelivered(transaction, ids) {
     for (const id of ids) {
-        await updateRow(
-            transaction,
-            packagesTable,
-            id,
-            { status: "delivered" },
-            { deliveredAt: getCurrentInstant() },
-        );
+        await updatePackage(transaction, { id, status: "delivered" });
     }
 }
 
@@ -69,13 +84,7 @@ export async function undoPackageDeliveries(transaction, ids) {
         const { events } = await getRow(transaction, packagesTable, id);
         const status =
             events.find(({ code }) => code !== "delivered")?.code ?? "pending";
-        await updateRow(
-            transaction,
-            packagesTable,
-            id,
-            { status },
-            { deliveredAt: null },
-        );
+        await updatePackage(transaction, { id, status });
     }
 }
 

@@ -126,6 +126,16 @@ export function listOrderPackages(database, orderId) {
     );
 }
 
+/** Lists the newest open packages whose store printed no tracking number. */
+export function listUnnumberedPackages(database) {
+    return selectPackages(
+        database,
+        `WHERE direction = 'inbound' AND phase = 'open' AND trackingNumber = '' AND NOT isStorePickup
+        ORDER BY lastActivityAt DESC LIMIT ?`,
+        [PAGE_SIZE],
+    );
+}
+
 export async function getPackage(database, id) {
     const [parcel] = await selectPackages(database, "WHERE id = ?", [id]);
     return parcel ?? null;

@@ -143,6 +143,23 @@ test("adding a tracked number to an order links its package", async () => {
     });
 });
 
+test("adding a number to an order fills in its unnumbered package", async () => {
+    const database = await openTestDatabase({
+        packages: [buildPackage({ orderIds: ["order-1"], trackingNumber: "" })],
+    });
+
+    await database.runTransaction(transaction =>
+        addOrderPackage(transaction, {
+            orderId: "order-1",
+            trackingNumber: "TBA123456789012",
+        }),
+    );
+
+    expect(await listOrderPackages(database, "order-1")).toMatchObject([
+        { id: "package-1", trackingNumber: "TBA123456789012" },
+    ]);
+});
+
 test("undoing a delivery restores the status of the event before it", async () => {
     const events = ["delivered", "exception", "in_transit"].map(code =>
         buildTrackingEvent({ code }),

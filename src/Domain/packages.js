@@ -61,7 +61,7 @@ function lowerRelativeDay(dayLabel) {
 }
 
 function getExceptionLabel({ events }) {
-    const description = events[0]?.description ?? "";
+    const description = events?.[0]?.description ?? "";
     if (/attempt|missed/i.test(description)) {
         return "Missed you";
     }

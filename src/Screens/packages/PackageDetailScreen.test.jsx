@@ -132,8 +132,8 @@ test("a package without a number can be given one", async () => {
     ]);
 });
 
-test("editing sends only the changed field", async () => {
-    const { database } = await openPackage();
+test("editing sends only the changed field, and needs no number", async () => {
+    const { database } = await openPackage({ trackingNumber: "" });
 
     await pressMenuAction("Edit package");
     await pressButton(/^Expected day/);

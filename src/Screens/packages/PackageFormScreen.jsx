@@ -1,61 +1,21 @@
-import { z } from "zod";
 import DateField from "../../Components/forms/DateField";
 import FormScreen from "../../Components/forms/FormScreen";
 import SelectField from "../../Components/forms/SelectField";
 import TextField from "../../Components/forms/TextField";
 import { useZodForm } from "../../Components/forms/useZodForm";
 import { useServices } from "../../Config/services";
+import { useCalendar } from "../../Config/team";
 import { useLocalQuery, useLocalWrite } from "../../Database/hooks";
-import {
-    addOrderPackage,
-    createPackage,
-    updatePackage,
-} from "../../Database/packageEdits";
-import { findPackageByNumber } from "../../Database/packages";
+import { listUnnumberedPackages } from "../../Database/packages";
 import { listPlaces } from "../../Database/places";
-import {
-    extractTrackingNumber,
-    listTrackingCandidates,
-    trackingNumberSchema,
-} from "../../Domain/barcodes";
 import { CARRIER_NAMES } from "../../Domain/carriers";
-
-/**
- * A number that is already tracked is refused, unless `canShareNumber`: an order can join an inbound
- * package, and the server merges a package that had no number into it.
- */
-function createPackageSchema({ database, packageId, canShareNumber }) {
-    const isNumberAvailable = async number => {
-        const duplicate = await findPackageByNumber(
-            database,
-            listTrackingCandidates(number),
-        );
-        return (
-            !duplicate ||
-            duplicate.id === packageId ||
-            (canShareNumber && duplicate.direction === "inbound")
-        );
-    };
-    return z.object({
-        trackingNumber: trackingNumberSchema.refine(
-            isNumberAvailable,
-            "You’re already tracking this number.",
-        ),
-        carrier: z.string(),
-        placeId: z.string().nullable(),
-        eta: z.string().nullable(),
-    });
-}
-
-function getInitialValues({ parcel, code = "" }) {
-    const {
-        trackingNumber = extractTrackingNumber(code),
-        carrier = "",
-        placeId = null,
-        eta = null,
-    } = parcel ?? {};
-    return { trackingNumber, carrier, placeId, eta };
-}
+import { describeArrival, getPackageTitle } from "../../Domain/packages";
+import { joinDetails } from "../../Domain/text";
+import {
+    createPackageSchema,
+    getInitialValues,
+    savePackageForm,
+} from "./packageForm";
 
 function listCarrierOptions(currentCarrier = "") {
     return Array.from(
@@ -64,40 +24,34 @@ function listCarrierOptions(currentCarrier = "") {
     );
 }
 
-/** Edits `parcel`, or adds a package: for a scanned `code`, with a `status`, or to `orderId`. */
+function listPackageOptions(parcels, calendar) {
+    return [
+        { value: null, label: "A new package" },
+        ...parcels.map(parcel => ({
+            value: parcel.id,
+            label: getPackageTitle(parcel),
+            detail: joinDetails(
+                parcel.retailer,
+                describeArrival(parcel, calendar).headline,
+            ),
+        })),
+    ];
+}
+
 const PackageFormScreen = ({ navigation, route: { params = {} } }) => {
     const { parcel, orderId, status } = params;
     const { database } = useServices();
+    const calendar = useCalendar();
     const { data: places = [] } = useLocalQuery(["places"], listPlaces);
-    const canShareNumber = Boolean(orderId) || parcel?.trackingNumber === "";
+    const { data: unnumberedPackages = [] } = useLocalQuery(
+        ["unnumberedPackages"],
+        listUnnumberedPackages,
+    );
     const form = useZodForm(
-        createPackageSchema({
-            database,
-            packageId: parcel?.id,
-            canShareNumber,
-        }),
+        createPackageSchema(database, params),
         getInitialValues(params),
     );
-
-    // Only edited values are sent, because the server stops deriving a field that the user has set.
-    const savePackage = useLocalWrite(
-        (transaction, { trackingNumber, editedValues }) => {
-            if (parcel) {
-                return updatePackage(transaction, {
-                    id: parcel.id,
-                    ...editedValues,
-                });
-            }
-            const fields = {
-                ...editedValues,
-                trackingNumber,
-                ...(status && { status }),
-            };
-            return orderId
-                ? addOrderPackage(transaction, { orderId, ...fields })
-                : createPackage(transaction, fields);
-        },
-    );
+    const savePackage = useLocalWrite(savePackageForm);
 
     const openPackage = packageId =>
         navigation.replace("PackageDetail", { packageId });
@@ -107,8 +61,8 @@ const PackageFormScreen = ({ navigation, route: { params = {} } }) => {
             title={parcel ? "Edit package" : "Add a package"}
             form={form}
             submitLabel="Save package"
-            onSubmit={({ trackingNumber }, editedValues) =>
-                savePackage({ trackingNumber, editedValues })
+            onSubmit={(values, editedValues) =>
+                savePackage({ params, values, editedValues })
             }
             onSaved={parcel || orderId || status ? undefined : openPackage}
         >
@@ -120,6 +74,14 @@ const PackageFormScreen = ({ navigation, route: { params = {} } }) => {
                 autoCorrect={false}
                 autoComplete="off"
             />
+            {!parcel && !orderId && unnumberedPackages.length > 0 && (
+                <SelectField
+                    name="unnumberedId"
+                    label="Belongs to"
+                    hint="Some stores send no number. If this is one of their boxes, choose it."
+                    options={listPackageOptions(unnumberedPackages, calendar)}
+                />
+            )}
             <SelectField
                 name="carrier"
                 label="Carrier"

@@ -4,6 +4,7 @@ import User from "lucide-react-native/icons/user";
 import { View } from "react-native";
 import AppText from "../../Components/AppText";
 import Icon from "../../Components/Icon";
+import FreeText from "../../Components/privacy/FreeText";
 import PostalAddress from "../../Components/privacy/PostalAddress";
 import StatusPill from "../../Components/StatusPill";
 import Tile from "../../Components/Tile";
@@ -122,7 +123,7 @@ const PackageHero = ({ parcel }) => {
                     numberOfLines={1}
                     style={styles.endLabel}
                 >
-                    {getDestinationLabel(parcel) ?? "To you"}
+                    <FreeText text={getDestinationLabel(parcel) ?? "To you"} />
                 </AppText>
             </View>
         </View>

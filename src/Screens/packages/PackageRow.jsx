@@ -1,5 +1,6 @@
 import AppText from "../../Components/AppText";
 import ListRow from "../../Components/ListRow";
+import FreeText from "../../Components/privacy/FreeText";
 import StepProgress from "../../Components/StepProgress";
 import { useCalendar } from "../../Config/team";
 import {
@@ -21,7 +22,7 @@ const PackageRow = ({ parcel, ...rowProps }) => {
         <ListRow
             leading={<PackageIcon parcel={parcel} />}
             title={getPackageTitle(parcel)}
-            subtitle={formatPackageSubtitle(parcel)}
+            subtitle={<FreeText text={formatPackageSubtitle(parcel)} />}
             trailing={
                 <>
                     <AppText variant="label" color={arrival.color}>

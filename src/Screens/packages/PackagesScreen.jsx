@@ -97,7 +97,7 @@ const PackagesScreen = () => {
                     tone="warning"
                     icon={CircleHelp}
                     title="Did these arrive?"
-                    message={`No update on ${formatCount(counts.stale, "package")} for ${STALE_DAY_COUNT} days.`}
+                    message={`${formatCount(counts.stale, "package")}, quiet for ${STALE_DAY_COUNT} days.`}
                     action={{
                         label: "Confirm",
                         onPress: () =>
@@ -124,8 +124,8 @@ const PackagesScreen = () => {
                 emptyState={
                     <EmptyState
                         icon={Truck}
-                        title="No packages on the way"
-                        message="Shipping emails add them for you. You can also add a tracking number."
+                        title="Nothing on the way"
+                        message="Packages from your shipping emails show here."
                         action={ADD_ACTION}
                     />
                 }

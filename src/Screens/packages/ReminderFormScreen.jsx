@@ -67,7 +67,7 @@ const ReminderFormScreen = ({ route }) => {
         >
             <OptionCard
                 title="On the delivery day"
-                subtitle="At 6:00 PM, even if the ETA moves. If it arrives later that day, we remind you afterward."
+                subtitle="At 6:00 PM, or after a later delivery. It moves with the ETA."
                 isSelected={isDefault}
                 onPress={() => setValue("isDefault", true)}
             />

@@ -7,6 +7,7 @@ import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
 import CardList from "../../Components/layout/CardList";
 import ScreenLayout from "../../Components/layout/ScreenLayout";
+import FreeText from "../../Components/privacy/FreeText";
 import SelectionMark from "../../Components/SelectionMark";
 import { useCalendar } from "../../Config/team";
 import { useLocalQuery } from "../../Database/hooks";
@@ -57,10 +58,14 @@ const StalePackagesScreen = ({ navigation, route }) => {
             parcel={parcel}
             role="checkbox"
             aria-checked={!excludedIds.has(parcel.id)}
-            subtitle={joinDetails(
-                formatTimeOrDay(parcel.lastActivityAt, calendar),
-                formatPackageSubtitle(parcel),
-            )}
+            subtitle={
+                <FreeText
+                    text={joinDetails(
+                        formatTimeOrDay(parcel.lastActivityAt, calendar),
+                        formatPackageSubtitle(parcel),
+                    )}
+                />
+            }
             trailing={
                 <SelectionMark isSelected={!excludedIds.has(parcel.id)} />
             }

@@ -5,6 +5,7 @@ import Warehouse from "lucide-react-native/icons/warehouse";
 import { StyleSheet, View } from "react-native";
 import IconTile from "../../Components/IconTile";
 import ListRow from "../../Components/ListRow";
+import FreeText from "../../Components/privacy/FreeText";
 import PostalAddress from "../../Components/privacy/PostalAddress";
 import StatusPill from "../../Components/StatusPill";
 import Touchable from "../../Components/Touchable";
@@ -38,7 +39,7 @@ const PlaceCard = ({ place: { todayCount, inTransitCount, ...place } }) => {
             <ListRow
                 hasChevron
                 leading={<IconTile icon={icon} tone={tone} />}
-                title={place.label}
+                title={<FreeText text={place.label} />}
                 subtitle={<PostalAddress address={place.addressText} />}
             />
             <View style={styles.pills}>

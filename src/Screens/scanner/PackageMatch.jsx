@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import DetailRow from "../../Components/DetailRow";
 import Divider from "../../Components/Divider";
 import ListRow from "../../Components/ListRow";
+import FreeText from "../../Components/privacy/FreeText";
 import { spacing } from "../../Config/tokens";
 import {
     findPackageByNumber,
@@ -36,7 +37,7 @@ const PackageMatch = ({ record: parcel, onOpen, onScanNext }) => {
                     parcel.orders.map(formatOrderName).join(", ") ||
                     getPackageTitle(parcel)
                 }
-                subtitle={formatPackageSubtitle(parcel)}
+                subtitle={<FreeText text={formatPackageSubtitle(parcel)} />}
             />
             {items.length > 0 && (
                 <View style={styles.items}>

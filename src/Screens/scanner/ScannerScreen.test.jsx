@@ -76,6 +76,24 @@ describe("the camera", () => {
         );
     });
 
+    test("supplies the number of a package that had none", async () => {
+        const { database } = await openScanner({
+            packages: [buildPackage({ carrier: "Amazon", trackingNumber: "" })],
+        });
+        await showFrame("TBA123456789012");
+
+        await pressButton("Add package with this number");
+        await pressButton(/^Belongs to/);
+        await pressButton(/Amazon package/, "radio");
+        await pressButton("Save package");
+
+        const [mutation] = await listMutations(database);
+        expect([mutation.entityId, mutation.changedFields]).toEqual([
+            "package-1",
+            { trackingNumber: "TBA123456789012" },
+        ]);
+    });
+
     test("offers to attach an unknown product code", async () => {
         await openScanner();
 
