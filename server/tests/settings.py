@@ -11,3 +11,6 @@ CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 OAUTH_HTTP_ADAPTER = "dev.oauth.adapter.FakeProviderAdapter"
 MAILBOX_BACKENDS["imap"] = "dev.mail.mailbox.open_imap_mailbox"
+# The live_server fixture needs these two.
+STATIC_URL = "static/"
+MEDIA_URL = "media/"
