@@ -163,6 +163,8 @@ REST_FRAMEWORK = {
     "EXCEPTION_HANDLER": "flipcrate.api.errors.handle_exception",
     # A fixed width, so that the app can sort timestamps as text.
     "DATETIME_FORMAT": "%Y-%m-%dT%H:%M:%SZ",
+    # An error can quote a lone surrogate, which has no UTF-8 encoding.
+    "UNICODE_JSON": False,
     "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
 }
 
