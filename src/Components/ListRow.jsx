@@ -8,6 +8,7 @@ import Touchable from "./Touchable";
 /**
  * `trailing` elements stack at the right. A pressable row without them gets a chevron.
  * `isMultiline` wraps the title and subtitle instead of truncating them.
+ * `subtitleLineCount` lets only the subtitle wrap, for one that holds an amount.
  */
 const ListRow = ({
     leading,
@@ -19,6 +20,7 @@ const ListRow = ({
     hasChevron = Boolean(onPress) && !trailing,
     isDense = false,
     isMultiline = false,
+    subtitleLineCount,
     ...containerProps
 }) => {
     const Container = onPress ? Touchable : View;
@@ -42,7 +44,7 @@ const ListRow = ({
                     <AppText
                         variant="caption"
                         color="textSecondary"
-                        numberOfLines={lineCount}
+                        numberOfLines={subtitleLineCount ?? lineCount}
                     >
                         {subtitle}
                     </AppText>
