@@ -1,6 +1,6 @@
 // Lots and products, as Database/lots.js and Database/products.js return them.
 import { countDays, getLocalDay } from "./dates";
-import { abbreviateIdentifier } from "./text";
+import { formatOrderName } from "./orders";
 
 const STATUSES = {
     inStock: { label: "In stock", tone: "success" },
@@ -55,8 +55,6 @@ export function describeUnitCost(unitCost, formatAmount) {
 }
 
 /** "Target …8790" */
-export function describeLotSource({ retailer, orderNumber }) {
-    return retailer
-        ? `${retailer} ${abbreviateIdentifier(orderNumber ?? "")}`.trim()
-        : "No linked order";
+export function describeLotSource(lot) {
+    return lot.orderId ? formatOrderName(lot) : "No linked order";
 }

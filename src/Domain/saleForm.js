@@ -107,6 +107,10 @@ export function buildSaleFields({ values, editedValues, portions, sale }) {
     }
     return {
         ...fields,
-        ...buildStockFields({ portions, quantity: values.quantity, sale }),
+        ...buildStockFields({
+            portions,
+            quantity: fields.quantity ?? sale.quantity,
+            sale,
+        }),
     };
 }

@@ -5,6 +5,7 @@ import { radii, spacing } from "../../Config/tokens";
 import AppText from "../AppText";
 import Crate from "../artwork/Crate";
 import Logo from "../artwork/Logo";
+import Tile from "../Tile";
 
 export const CARD_SIZE = { width: 358, height: 477 };
 
@@ -55,7 +56,9 @@ const SuccessCard = ({
                 <Crate x={298} y={134} palette="white" />
             </Svg>
             <View style={styles.wordmark}>
-                <Logo size={30} />
+                <Tile size={38} backgroundColor={palette.logoTile}>
+                    <Logo size={28} />
+                </Tile>
                 <CardText variant="title" color={palette.text}>
                     Flipcrate
                 </CardText>
@@ -130,6 +133,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         alignItems: "center",
         gap: spacing.sm,
+        marginTop: -spacing.xs,
         marginBottom: "auto",
     },
     badge: {

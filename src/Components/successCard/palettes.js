@@ -1,6 +1,7 @@
 import { darkColors, lightColors } from "../../Config/colors";
 
 // A shared image looks the same in light and dark mode.
+// `logoTile` backs the logo where its own colors would vanish.
 export const PALETTES = [
     {
         name: "Navy",
@@ -24,6 +25,7 @@ export const PALETTES = [
     },
     {
         name: "Amber",
+        logoTile: lightColors.primary,
         background: lightColors.accent,
         circle: lightColors.surfaceInverse,
         text: lightColors.onAccent,
@@ -34,6 +36,7 @@ export const PALETTES = [
     },
     {
         name: "Light",
+        logoTile: lightColors.primary,
         background: lightColors.surfaceMuted,
         circle: lightColors.border,
         text: lightColors.text,

@@ -39,8 +39,8 @@ const BreakEvenCard = ({ unitCost, feeRules }) => {
                 color="textSecondary"
                 style={styles.note}
             >
-                Covers <Amount cents={unitCost} /> a unit and estimated fees.
-                Add your shipping.
+                Covers <Amount cents={unitCost} /> and estimated fees, not
+                shipping.
             </AppText>
         </Card>
     );
@@ -54,10 +54,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingTop: spacing.xs,
         paddingBottom: spacing.md,
     },
-    grid: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+    grid: { flexDirection: "row", flexWrap: "wrap", gap: 5 },
     cell: {
         flexGrow: 1,
-        minWidth: "31%",
+        minWidth: "32%",
         alignItems: "center",
         paddingHorizontal: spacing.xs,
         paddingVertical: spacing.sm,

@@ -34,6 +34,9 @@ const InventoryScreen = ({ navigation, route }) => {
     const formatAmount = useFormatAmount();
     const search = useProductSearch({ filter });
     const totals = useTotalsQuery(["inventoryTotals"], getInventoryTotals).data;
+    const productCounts = search.isSearching
+        ? undefined
+        : totals?.productCounts;
     const isEmpty =
         filter === "all" &&
         !search.isSearching &&
@@ -100,7 +103,7 @@ const InventoryScreen = ({ navigation, route }) => {
                         <View style={styles.filters}>
                             <FilterChips
                                 filters={FILTERS}
-                                counts={totals?.productCounts}
+                                counts={productCounts}
                                 value={filter}
                                 onChange={setFilter}
                             />

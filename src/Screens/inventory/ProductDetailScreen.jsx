@@ -16,6 +16,7 @@ import { useProductQuery } from "./useProductQuery";
 const ProductSummary = ({ product }) => {
     const calendar = useCalendar();
     const oldestLot = product?.oldestStockedLot;
+    const dayCount = oldestLot && countDaysInStock(oldestLot, calendar);
     return (
         <SummaryStrip
             items={[
@@ -28,10 +29,8 @@ const ProductSummary = ({ product }) => {
                     value: product && formatNumber(product.incomingQuantity),
                 },
                 {
-                    label: "Days in stock",
-                    value:
-                        oldestLot &&
-                        formatNumber(countDaysInStock(oldestLot, calendar)),
+                    label: dayCount === 1 ? "Day in stock" : "Days in stock",
+                    value: oldestLot && formatNumber(dayCount),
                     isHighlighted: true,
                 },
             ]}

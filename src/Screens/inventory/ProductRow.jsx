@@ -35,6 +35,7 @@ const ProductRow = ({ product, onPress }) => {
                 describeCost(product, formatAmount),
                 detail,
             )}
+            subtitleLineCount={2}
             trailing={
                 <StockSummary
                     quantity={inStockQuantity || incomingQuantity}

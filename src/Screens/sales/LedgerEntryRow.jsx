@@ -53,6 +53,7 @@ const LedgerEntryRow = ({ entry, isDated = false }) => {
                 entry.platform,
                 describeAmount(entry, formatAmount),
             )}
+            subtitleLineCount={2}
             trailing={
                 <>
                     <ProfitText cents={calculateProfit(entry)} />

@@ -1,11 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
-import AmountField from "../../Components/forms/AmountField";
 import DateField from "../../Components/forms/DateField";
-import FieldRow from "../../Components/forms/FieldRow";
 import FormLoader from "../../Components/forms/FormLoader";
 import FormScreen from "../../Components/forms/FormScreen";
-import QuantityField from "../../Components/forms/QuantityField";
 import { useZodForm } from "../../Components/forms/useZodForm";
 import { useFormatAmount } from "../../Components/privacy/useMasking";
 import TextButton from "../../Components/TextButton";
@@ -29,6 +26,7 @@ import { retryMutation } from "../../Sync/rejections";
 import RejectionBanner from "../rejectedEdits/RejectionBanner";
 import BuyerFields from "./BuyerFields";
 import PlatformFields from "./PlatformFields";
+import PriceFields from "./PriceFields";
 import ProfitPreview from "./ProfitPreview";
 import { readSaleFormData } from "./saleFormData";
 import SaleItemField from "./SaleItemField";
@@ -40,24 +38,20 @@ const SalePreview = ({ portions = [] }) => {
         values.quantity,
     ).data;
     const revenue = amountSchema.safeParse(values.price).data;
+    const fees = parseAmountOrZero(values.fees);
+    const shippingCost = parseAmountOrZero(values.shippingCost);
     if (quantity === undefined || revenue === undefined) {
         return (
             <ProfitPreview
-                amounts={null}
-                caption="Updates with the item, quantity and price."
+                amounts={{ revenue, fees }}
+                caption="Profit needs the item, quantity and price."
             />
         );
     }
-    const shippingCost = parseAmountOrZero(values.shippingCost);
     const cost = calculateCost(takeUnits(portions, quantity));
     return (
         <ProfitPreview
-            amounts={{
-                revenue,
-                fees: parseAmountOrZero(values.fees),
-                shippingCost,
-                cost,
-            }}
+            amounts={{ revenue, fees, shippingCost, cost }}
             caption={`After ${formatAmount(cost)} item cost and ${formatAmount(shippingCost)} shipping`}
         />
     );
@@ -86,7 +80,8 @@ const SaleForm = ({
     const saveSale = (values, editedValues) => {
         const fields = buildSaleFields({
             values,
-            editedValues,
+            // A correction starts from values that the sale does not have yet.
+            editedValues: rejectedMutation ? values : editedValues,
             portions,
             sale,
         });
@@ -117,20 +112,7 @@ const SaleForm = ({
                 <RejectionBanner mutation={rejectedMutation} />
             )}
             <SaleItemField stock={stock} />
-            <FieldRow>
-                <QuantityField
-                    name="quantity"
-                    label="Quantity"
-                    nextName="price"
-                />
-                <AmountField
-                    name="price"
-                    label="Sale price, total"
-                    hint="With shipping, no tax"
-                    placeholder="0.00"
-                    nextName="fees"
-                />
-            </FieldRow>
+            <PriceFields />
             <PlatformFields feeRules={feeRules} />
             <DateField name="soldAt" label="Date" />
             <BuyerFields />
@@ -146,7 +128,7 @@ const LogSaleScreen = ({ route }) => {
     const title = route.params?.saleId ? "Edit sale" : "Log sale";
     return (
         <FormLoader title={title} readData={readSaleFormData}>
-            {data => <SaleForm title={title} {...data} />}
+            {data => <SaleForm key={data.sale?.id} title={title} {...data} />}
         </FormLoader>
     );
 };

@@ -9,16 +9,23 @@ import { calculatePayout, calculateProfit } from "../../Domain/profit";
 const MIN_FULL_HEIGHT = 740;
 const MAX_HEADLINE_LENGTH = 20;
 
-/** The payout and profit of the LedgerAmounts `amounts`, for a form's footer. They are null until typed. */
+/**
+ * The payout and profit of the LedgerAmounts `amounts`, for a form's footer.
+ * `revenue` and `cost` are undefined until they are entered.
+ */
 const ProfitPreview = ({ payoutLabel = "Payout", amounts, caption }) => {
     const styles = useStyles();
     const formatAmount = useFormatAmount();
     const isCompact = useWindowDimensions().height < MIN_FULL_HEIGHT;
-    const needsCost = amounts?.cost === null;
-    const payoutText = amounts ? formatAmount(calculatePayout(amounts)) : "–";
-    const profitText = amounts
-        ? formatAmount(calculateProfit(amounts), { isSigned: true })
-        : "–";
+    const needsCost = amounts.cost === null;
+    const payoutText =
+        amounts.revenue === undefined
+            ? "–"
+            : formatAmount(calculatePayout(amounts));
+    const profitText =
+        amounts.cost === undefined
+            ? "–"
+            : formatAmount(calculateProfit(amounts), { isSigned: true });
     const isLong = (payoutText + profitText).length > MAX_HEADLINE_LENGTH;
 
     const renderFigure = ({ label, text, color, align }) => (

@@ -93,22 +93,29 @@ const RefundForm = ({
     const retryRefund = useLocalWrite(retryMutation);
     const removeRefund = useLocalWrite(deleteRefund);
 
-    const saveRefund = ({ restockQuantity, ...values }) => {
-        const restocks = isRestockFixed
-            ? refund.restocks
-            : serializePortions(
-                  takeUnits(refundable.portions, restockQuantity ?? 0),
-              );
-        const fields = { ...values, saleId: sale.id, restocks };
+    const buildFields = ({ restockQuantity, ...fields }) =>
+        isRestockFixed || restockQuantity === undefined
+            ? fields
+            : {
+                  ...fields,
+                  restocks: serializePortions(
+                      takeUnits(refundable.portions, restockQuantity ?? 0),
+                  ),
+              };
+
+    const saveRefund = (values, editedValues) => {
         if (rejectedMutation) {
             return retryRefund({
                 id: rejectedMutation.id,
-                correctedFields: fields,
+                correctedFields: {
+                    restocks: refund?.restocks,
+                    ...buildFields(values),
+                },
             });
         }
         return refund
-            ? editRefund({ id: refund.id, ...fields })
-            : addRefund(fields);
+            ? editRefund({ id: refund.id, ...buildFields(editedValues) })
+            : addRefund({ saleId: sale.id, ...buildFields(values) });
     };
 
     return (

@@ -5,8 +5,9 @@ import { buildRefund, buildSale } from "../../../test/factories/sales";
 import { fillField, pressButton, renderApp } from "../../../test/renderApp";
 import { getLot } from "../../Database/lots";
 
-function openSale(rows) {
+function openSale(rows, handlers) {
     return renderApp({
+        handlers,
         rows: {
             inventoryItems: [buildLot()],
             sales: [buildSale({ buyerCity: "Portland" })],
@@ -104,6 +105,46 @@ describe("refunds", () => {
         expect(screen.getByRole("alert")).toHaveTextContent(
             "That’s more than is left to refund.",
         );
+    });
+
+    test("editing a refund queues only the edited field", async () => {
+        const { database } = await openSale({
+            refunds: [buildRefund({ refundedOn: "2026-11-19" })],
+        });
+
+        await pressButton(/1 restocked/);
+        await pressButton("Put back in stock", "switch");
+        await pressButton("Save refund");
+
+        const [{ changedFields }] = await listMutations(database);
+        expect(changedFields).toEqual({ restocks: [] });
+    });
+
+    test("a rejected refund is corrected in its own form", async () => {
+        const error = { message: "Too much.", fields: {} };
+        const handlePush = jest.fn(() => ({
+            results: [{ status: "rejected", error, row: null }],
+        }));
+        await openSale({}, { "POST /sync": handlePush });
+        await pressButton("Log refund");
+        await pressButton("Save refund");
+
+        await pressButton("Review");
+        await pressButton("Correct");
+        await fillField("Amount refunded", "5");
+        await pressButton("Save refund");
+
+        const [{ body }] = handlePush.mock.lastCall;
+        expect(body.mutations).toMatchObject([
+            {
+                action: "create",
+                changedFields: {
+                    saleId: "sale-1",
+                    amount: "5.00",
+                    restocks: [],
+                },
+            },
+        ]);
     });
 
     test("deleting a refund undoes its restock", async () => {

@@ -37,13 +37,16 @@ const SaleItemField = ({ stock }) => {
     const navigation = useNavigation();
     const formatAmount = useFormatAmount();
     const { trigger } = useFormContext();
-    const { error } = useController({ name: "item" }).fieldState;
+    const { fieldState, formState } = useController({ name: "item" });
+    const { error } = fieldState;
+    const isSaved = formState.isSubmitSuccessful;
 
     useEffect(() => {
-        if (stock) {
+        // A saved sale has taken its own units out of `stock`.
+        if (stock && !isSaved) {
             trigger(["item", "quantity"]);
         }
-    }, [stock, trigger]);
+    }, [stock, isSaved, trigger]);
 
     return (
         <>
@@ -62,6 +65,7 @@ const SaleItemField = ({ stock }) => {
                             ? describeStock(stock, formatAmount)
                             : "From your inventory"
                     }
+                    subtitleLineCount={2}
                     trailing={<Icon icon={ChevronDown} />}
                     onPress={() => navigation.navigate("SaleProduct")}
                 />
