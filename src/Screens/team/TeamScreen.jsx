@@ -29,10 +29,7 @@ const TeamSummary = ({ members }) => {
                     isHighlighted: true,
                 },
                 {
-                    label:
-                        pendingCount === 1
-                            ? "Invite pending"
-                            : "Invites pending",
+                    label: pendingCount === 1 ? "Open invite" : "Open invites",
                     value: pendingCount,
                 },
                 {
