@@ -36,8 +36,9 @@ function buildQueries(range, timeZone) {
         ],
         stoppedInboxes: [
             `SELECT count(*) AS count FROM inboxes
-            WHERE status IN ('paused', 'error', 'revoked') AND coalesce(lastScanAt, '') < ?`,
-            [endInstant],
+            WHERE status IN ('paused', 'error', 'revoked')
+                AND (coalesce(lastScanAt, '') < ? OR scannedSince >= ?)`,
+            [endInstant, firstDayEnd],
         ],
         unscannedMail: [
             "SELECT count(*) AS count, min(id) AS inboxId FROM inboxes WHERE status = 'active' AND scannedSince >= ?",

@@ -47,6 +47,17 @@ test.each([
     ["ordersToReview", { orders: [buildOrder({ needsReview: true })] }],
     ["emailsToReview", { sourceEmails: [buildRefundEmail(5_00, [])] }],
     ["stoppedInboxes", { inboxes: [buildInbox({ status: "revoked" })] }],
+    [
+        "stoppedInboxes",
+        {
+            inboxes: [
+                buildInbox({
+                    status: "paused",
+                    lastScanAt: "2027-02-01T00:00:00Z",
+                }),
+            ],
+        },
+    ],
     ["unscannedMail", { inboxes: [buildInbox()] }],
 ])("%s is reported (case %#)", async (kind, rows) => {
     expect(await listProblems(rows)).toContainEqual(

@@ -12,7 +12,7 @@ import { AMOUNT_MASK } from "../../Domain/masking";
 import { formatMonthName } from "../../Domain/periods";
 
 const PLOT_HEIGHT = 128;
-const AXIS_WIDTH = 40;
+const LABEL_CHARACTER_WIDTH = 8;
 const MAX_BAR_WIDTH = 16;
 // The padding of the screen and of the card, on both sides.
 const HORIZONTAL_INSET = 4 * spacing.lg;
@@ -38,7 +38,7 @@ const MonthColumn = ({ month, isSelected, onPress }) => {
             <Tile
                 isRound
                 size={20}
-                backgroundColor={colors[isSelected ? "accent" : "surface"]}
+                backgroundColor={isSelected ? colors.accent : "transparent"}
             >
                 <AppText
                     variant="micro"
@@ -60,12 +60,23 @@ const ProfitChart = ({ months, selectedIndex, onSelect }) => {
     const { currency } = useTeam();
     const isMasked = useIsMasked();
     const isMotionReduced = useReducedMotion();
-    const plotWidth =
-        useWindowDimensions().width - HORIZONTAL_INSET - AXIS_WIDTH;
+    const chartWidth = useWindowDimensions().width - HORIZONTAL_INSET;
 
     const profits = months.map(summary => summary.netProfit);
     const { stepCents, positiveSectionCount, negativeSectionCount } =
         buildAxis(profits);
+    const sectionCount = positiveSectionCount + negativeSectionCount;
+    const labelLengths = Array.from(
+        { length: sectionCount + 1 },
+        (_, index) =>
+            formatAxisAmount(
+                (index - negativeSectionCount) * stepCents,
+                currency,
+            ).length,
+    );
+    const axisWidth =
+        LABEL_CHARACTER_WIDTH * Math.max(...labelLengths) + spacing.xs;
+    const plotWidth = chartWidth - axisWidth;
     const columnWidth = plotWidth / months.length;
     const barWidth = Math.min(MAX_BAR_WIDTH, 0.7 * columnWidth);
     const bars = profits.map((value, index) => ({
@@ -84,12 +95,11 @@ const ProfitChart = ({ months, selectedIndex, onSelect }) => {
                 spacing={columnWidth - barWidth}
                 initialSpacing={(columnWidth - barWidth) / 2}
                 endSpacing={0}
+                minHeight={0}
                 barBorderTopLeftRadius={5}
                 barBorderTopRightRadius={5}
                 stepValue={stepCents}
-                stepHeight={
-                    PLOT_HEIGHT / (positiveSectionCount + negativeSectionCount)
-                }
+                stepHeight={PLOT_HEIGHT / sectionCount}
                 maxValue={stepCents * positiveSectionCount}
                 noOfSections={positiveSectionCount}
                 noOfSectionsBelowXAxis={negativeSectionCount}
@@ -98,8 +108,8 @@ const ProfitChart = ({ months, selectedIndex, onSelect }) => {
                         ? AMOUNT_MASK
                         : formatAxisAmount(Number(cents), currency)
                 }
-                yAxisLabelWidth={AXIS_WIDTH}
-                yAxisTextStyle={styles.axisLabel}
+                yAxisLabelWidth={axisWidth}
+                yAxisTextStyle={[styles.axisLabel, { width: axisWidth }]}
                 yAxisThickness={0}
                 xAxisColor={colors.border}
                 rulesType="solid"
@@ -110,7 +120,7 @@ const ProfitChart = ({ months, selectedIndex, onSelect }) => {
                 disablePress
                 disableScroll
             />
-            <View style={styles.columns}>
+            <View style={[styles.columns, { left: axisWidth }]}>
                 {months.map(({ month }, index) => (
                     <MonthColumn
                         key={month}
@@ -127,10 +137,9 @@ const ProfitChart = ({ months, selectedIndex, onSelect }) => {
 export default ProfitChart;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    chart: { height: 166 },
+    chart: { height: 166, marginTop: spacing.sm },
     axisLabel: {
         ...typography.micro,
-        width: AXIS_WIDTH,
         color: colors.textSecondary,
     },
     columns: {
@@ -138,7 +147,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
         top: 0,
         right: 0,
         bottom: 0,
-        left: AXIS_WIDTH,
         flexDirection: "row",
     },
     column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },

@@ -94,7 +94,7 @@ const TaxesScreen = ({ navigation, route }) => {
                 <ScreenBody>
                     <EmptyState
                         icon={Landmark}
-                        title={`Nothing to report for ${year}`}
+                        title={`No records for ${year}`}
                         message="Your purchases, sales and expenses add up here, ready for tax time."
                         action={{
                             label: "Log a sale",

@@ -47,7 +47,7 @@ export const PROBLEM_KINDS = {
     stoppedInboxes: {
         icon: MailWarning,
         titles: ["inbox isn’t scanning", "inboxes aren’t scanning"],
-        effect: "Recent orders may be missing",
+        effect: "Some orders may be missing",
         route: "Inboxes",
         isOwnerOnly: true,
     },
