@@ -89,8 +89,11 @@ export async function listPackageIds(database, filter) {
 
 export async function countPackages(database, filter) {
     const { sql, parameters } = buildCondition(filter);
+    // Delivered packages accumulate without bound, so triggers count them.
     const [{ packageCount }] = await database.execute(
-        `SELECT count(*) AS packageCount FROM packages WHERE ${sql}`,
+        filter.group === "delivered"
+            ? `SELECT coalesce(sum(rowCount), 0) AS packageCount FROM packageCounts WHERE ${sql}`
+            : `SELECT count(*) AS packageCount FROM packages WHERE ${sql}`,
         parameters,
     );
     return packageCount;

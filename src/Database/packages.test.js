@@ -4,7 +4,12 @@ import {
     buildPackage,
     buildTrackingEvent,
 } from "../../test/factories/packages";
-import { addOrderPackage, undoPackageDeliveries } from "./packageEdits";
+import {
+    addOrderPackage,
+    deletePackage,
+    markPackagesDelivered,
+    undoPackageDeliveries,
+} from "./packageEdits";
 import {
     countPackagesByGroup,
     getPackage,
@@ -47,6 +52,22 @@ test.each([
     expect(await countPackagesByGroup(database, { calendar })).toEqual({
         ...NO_PACKAGES,
         [group]: 1,
+    });
+});
+
+test("the delivered count follows edits and deletions", async () => {
+    const database = await openTestDatabase({
+        packages: ["a", "b", "c"].map(id => buildPackage({ id })),
+    });
+
+    await database.runTransaction(async transaction => {
+        await markPackagesDelivered(transaction, ["a", "b", "c"]);
+        await undoPackageDeliveries(transaction, ["a"]);
+        await deletePackage(transaction, "b");
+    });
+
+    expect(await countPackagesByGroup(database, { calendar })).toMatchObject({
+        delivered: 1,
     });
 });
 

@@ -1,5 +1,10 @@
 import { buildOrderLinkTable } from "./orderLinks";
 
+function buildCountChange(row, change) {
+    return `INSERT INTO packageCounts VALUES (${row}.direction, ${row}.phase, ${change})
+        ON CONFLICT DO UPDATE SET rowCount = rowCount + excluded.rowCount;`;
+}
+
 export default [
     `CREATE TABLE packages (
         id TEXT PRIMARY KEY,
@@ -33,4 +38,11 @@ export default [
         source: "packages",
         idColumn: "packageId",
     }),
+    "CREATE TABLE packageCounts (direction TEXT, phase TEXT, rowCount INTEGER, PRIMARY KEY (direction, phase))",
+    `CREATE TRIGGER packageInserted AFTER INSERT ON packages
+        BEGIN ${buildCountChange("new", 1)} END`,
+    `CREATE TRIGGER packageUpdated AFTER UPDATE ON packages
+        BEGIN ${buildCountChange("old", -1)} ${buildCountChange("new", 1)} END`,
+    `CREATE TRIGGER packageDeleted AFTER DELETE ON packages
+        BEGIN ${buildCountChange("old", -1)} END`,
 ];

@@ -28,7 +28,6 @@ const ContentsSection = ({ items }) => (
             {items.map(item => (
                 <ListRow
                     key={item.id}
-                    isMultiline
                     leading={<ItemIcon title={item.title} />}
                     title={item.title}
                     subtitle={item.variant}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import DetailRow from "../../Components/DetailRow";
+import AppText from "../../Components/AppText";
 import Divider from "../../Components/Divider";
 import ListRow from "../../Components/ListRow";
 import FreeText from "../../Components/privacy/FreeText";
@@ -22,6 +22,8 @@ import { openRoute } from "../../Routes/navigation";
 import PackageIcon from "../packages/PackageIcon";
 import MatchCard from "./MatchCard";
 
+const MAX_LISTED_ITEM_COUNT = 3;
+
 const PackageMatch = ({ record: parcel, onOpen, onScanNext }) => {
     const items = parcel.orders.flatMap(order => order.items);
     return (
@@ -41,15 +43,26 @@ const PackageMatch = ({ record: parcel, onOpen, onScanNext }) => {
             />
             {items.length > 0 && (
                 <View style={styles.items}>
-                    <Divider style={styles.divider} />
-                    {items.map(item => (
-                        <DetailRow
-                            key={item.id}
-                            label={formatProductName(item)}
-                        >
-                            × {formatNumber(item.quantity)}
-                        </DetailRow>
+                    <Divider />
+                    {items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => (
+                        <View key={item.id} style={styles.item}>
+                            <AppText
+                                color="textSecondary"
+                                numberOfLines={1}
+                                style={styles.itemName}
+                            >
+                                {formatProductName(item)}
+                            </AppText>
+                            <AppText weight="semiBold">
+                                × {formatNumber(item.quantity)}
+                            </AppText>
+                        </View>
                     ))}
+                    {items.length > MAX_LISTED_ITEM_COUNT && (
+                        <AppText color="textSecondary">
+                            and {items.length - MAX_LISTED_ITEM_COUNT} more
+                        </AppText>
+                    )}
                 </View>
             )}
         </MatchCard>
@@ -70,6 +83,11 @@ export const packageMatchKind = {
 };
 
 const styles = StyleSheet.create({
-    items: { paddingHorizontal: spacing.row, paddingBottom: spacing.sm },
-    divider: { marginBottom: spacing.sm },
+    items: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.row,
+        paddingBottom: spacing.md,
+    },
+    item: { flexDirection: "row", gap: spacing.sm },
+    itemName: { flex: 1 },
 });
