@@ -79,10 +79,8 @@ CSRF_COOKIE_SECURE = True
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=16),
-}
+if pool_size := env.int("DATABASE_POOL_SIZE", default=16):
+    DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 1, "max_size": pool_size}
 
 REDIS_URL = env.str("REDIS_URL")
 CHANNEL_LAYERS: dict[str, Any] = {
