@@ -107,7 +107,8 @@ class MutationRecord(models.Model):
 
     team = models.ForeignKey("teams.Team", on_delete=models.CASCADE, db_index=False)
     mutation_id = models.UUIDField()
-    error = models.JSONField(null=True)
+    # Text, because a message can quote input that jsonb refuses, such as a null character.
+    error_json = models.TextField(default="null")
 
     class Meta:
         constraints = [

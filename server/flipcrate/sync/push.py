@@ -1,3 +1,4 @@
+import json
 import logging
 from collections import defaultdict
 from dataclasses import dataclass
@@ -39,13 +40,15 @@ def push_mutations(*, member: Member, mutations: list[Mutation]) -> list[Mutatio
         records = MutationRecord.objects.filter(
             team_id=member.team_id, mutation_id__in=[mutation.id for mutation in mutations]
         )
-        errors_by_id = dict(records.values_list("mutation_id", "error"))
+        errors_by_id = {record.mutation_id: json.loads(record.error_json) for record in records}
         replayed_ids = set(errors_by_id)
         for mutation in mutations:
             if mutation.id not in errors_by_id:
                 errors_by_id[mutation.id] = attempt_mutation(member=member, mutation=mutation)
         MutationRecord.objects.bulk_create(
-            MutationRecord(team_id=member.team_id, mutation_id=mutation_id, error=error)
+            MutationRecord(
+                team_id=member.team_id, mutation_id=mutation_id, error_json=json.dumps(error)
+            )
             for mutation_id, error in errors_by_id.items()
             if mutation_id not in replayed_ids
         )

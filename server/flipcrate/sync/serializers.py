@@ -1,11 +1,15 @@
 """The base of every synced entity's serializer."""
 
+from datetime import date
 from typing import Any, cast
 
-from django.db.models import QuerySet
+from django.db.models import DateField, DateTimeField, QuerySet
 from rest_framework import serializers
 
 from flipcrate.api.serializers import CamelCaseModelSerializer
+
+MIN_YEAR = 1970
+MAX_YEAR = 2100
 
 
 class TeamRowField(serializers.PrimaryKeyRelatedField):
@@ -21,5 +25,23 @@ class TeamRowField(serializers.PrimaryKeyRelatedField):
         return rows.filter(team_id=self.context["member"].team_id)
 
 
+def validate_year(value: date) -> None:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(f"Choose a date from {MIN_YEAR} to {MAX_YEAR}.")
+
+
+class BoundedDateField(serializers.DateField):
+    default_validators = [validate_year]
+
+
+class BoundedDateTimeField(serializers.DateTimeField):
+    default_validators = [validate_year]
+
+
 class SyncedSerializer(CamelCaseModelSerializer):
     serializer_related_field = TeamRowField
+    serializer_field_mapping = {
+        **CamelCaseModelSerializer.serializer_field_mapping,
+        DateField: BoundedDateField,
+        DateTimeField: BoundedDateTimeField,
+    }
