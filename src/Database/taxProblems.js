@@ -21,8 +21,8 @@ function buildQueries(range, timeZone) {
         ],
         // Units that left before their purchase make the inventory negative on the days between.
         misdatedLots: [
-            `SELECT count(DISTINCT lot.id) AS count, min(lot.id) AS inventoryItemId
-            FROM lotMovements CROSS JOIN lotStock AS lot ON lot.id = inventoryItemId
+            `SELECT count(DISTINCT inventoryItemId) AS count, min(inventoryItemId) AS inventoryItemId
+            FROM earlyMovements
             WHERE (day < ? AND purchasedOn >= ?) OR (day <= ? AND purchasedOn > ?)`,
             [startDay, startDay, endDay, endDay],
         ],

@@ -1,4 +1,4 @@
-import { openTestDatabase } from "../../test/database";
+import { openTestDatabase, seedRows } from "../../test/database";
 import { buildInbox } from "../../test/factories/inboxes";
 import { buildLot } from "../../test/factories/inventory";
 import { buildOrder, buildRefundEmail } from "../../test/factories/orders";
@@ -6,9 +6,11 @@ import { buildSale } from "../../test/factories/sales";
 import { getPeriodRange } from "../Domain/periods";
 import { listTaxProblems } from "./taxProblems";
 
-async function listProblems(rows) {
+async function listProblems(rows, laterRows = {}) {
+    const database = await openTestDatabase(rows);
+    await seedRows(database, laterRows);
     return listTaxProblems(
-        await openTestDatabase(rows),
+        database,
         getPeriodRange("2026"),
         "America/New_York",
     );
@@ -103,4 +105,27 @@ test.each([
     ],
 ])("%s is no problem", async (_, rows) => {
     expect(await listProblems(rows)).toEqual([]);
+});
+
+describe("a sale that arrives before its misdated lot", () => {
+    const rows = {
+        sales: [buildSale({ soldAt: "2025-12-31" })],
+        inventoryItems: [buildLot()],
+    };
+
+    test("names the lot", async () => {
+        expect(await listProblems(rows)).toEqual([
+            { kind: "misdatedLots", count: 1, inventoryItemId: "lot-1" },
+        ]);
+    });
+
+    test.each([
+        ["sale", { sales: [buildSale()] }],
+        ["lot", { inventoryItems: [buildLot({ purchasedOn: "2025-12-01" })] }],
+    ])(
+        "is no problem once the date of the %s is corrected",
+        async (_, laterRows) => {
+            expect(await listProblems(rows, laterRows)).toEqual([]);
+        },
+    );
 });

@@ -4,6 +4,7 @@ import { formatDecimal } from "./money";
 
 // Without it, Excel does not read the file as UTF-8.
 const BYTE_ORDER_MARK = "\ufeff";
+const LINE_END = "\r\n";
 const FORMULA_START = /^\s*[=+\-@]/;
 // What Excel would read as a number or a date. It admits no quote, so it is safe inside ="…".
 const NUMERIC_IDENTIFIER = /^\d[\d ./E-]*$/i;
@@ -29,17 +30,29 @@ const CELL_FORMATS = {
 };
 
 /**
- * `columns` maps each field of `rows` to its [heading, key of CELL_FORMATS].
+ * `columns` maps each field of a row to its [heading, key of CELL_FORMATS].
  * `defaultFields` supplies the fields that a row lacks.
  */
-export function writeCsv(columns, rows, defaultFields = {}) {
+export function createCsvWriter(columns, defaultFields = {}) {
     const columnEntries = Object.entries(columns);
-    const headings = columnEntries.map(([, [heading]]) => heading);
-    const records = rows.map(row =>
-        columnEntries.map(([name, [, format]]) => {
+    const chunks = [
+        Papa.unparse([Object.values(columns).map(([heading]) => heading)]),
+    ];
+
+    function formatLine(row) {
+        const cells = columnEntries.map(([name, [, format]]) => {
             const value = row[name] ?? defaultFields[name] ?? null;
             return value === null ? "" : CELL_FORMATS[format](value);
-        }),
-    );
-    return BYTE_ORDER_MARK + Papa.unparse([headings, ...records]);
+        });
+        return Papa.unparse([cells]);
+    }
+
+    return {
+        addRows(rows) {
+            if (rows.length > 0) {
+                chunks.push(rows.map(formatLine).join(LINE_END));
+            }
+        },
+        getContent: () => BYTE_ORDER_MARK + chunks.join(LINE_END),
+    };
 }

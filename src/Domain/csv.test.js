@@ -1,5 +1,11 @@
 import { parseCsv } from "../../test/csv";
-import { writeCsv } from "./csv";
+import { createCsvWriter } from "./csv";
+
+function writeCsv(columns, rows) {
+    const writer = createCsvWriter(columns);
+    writer.addRows(rows);
+    return writer.getContent();
+}
 
 function writeCell(format, value) {
     const columns = { value: ["Value", format], next: ["Next", "text"] };

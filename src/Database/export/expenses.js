@@ -10,6 +10,7 @@ export const expensesDataSet = createSqlDataSet({
     },
     selection: "date, category, amount, note",
     source: "expenses",
-    condition: "date BETWEEN ? AND ?",
+    keyColumn: "expenses.rowid",
+    condition: "date BETWEEN startDay AND endDay",
     sortOrder: "date, createdAt, id",
 });

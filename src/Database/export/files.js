@@ -1,4 +1,4 @@
-import { writeCsv } from "../../Domain/csv";
+import { createCsvWriter } from "../../Domain/csv";
 import { expensesDataSet } from "./expenses";
 import { inventoryDataSet } from "./inventory";
 import { ordersDataSet } from "./orders";
@@ -16,21 +16,22 @@ const DATA_SETS = {
 };
 
 /** Returns the row count of each data set by its name, and their sum as `all`. */
-export async function countExportRows(database, { range, team }) {
+export async function countExportRows(database, scope) {
     const rowCounts = { all: 0 };
     for (const [name, { countRows }] of Object.entries(DATA_SETS)) {
-        rowCounts[name] = await countRows(database, range, team.timeZone);
+        rowCounts[name] = await countRows(database, scope);
         rowCounts.all += rowCounts[name];
     }
     return rowCounts;
 }
 
 async function buildFile(transaction, name, { range, team }) {
-    const { columns, listRows } = DATA_SETS[name];
-    const rows = await listRows(transaction, range, team.timeZone);
+    const { columns, readRows } = DATA_SETS[name];
+    const writer = createCsvWriter(columns, { currency: team.currency });
+    await readRows(transaction, { range, team }, writer.addRows);
     return {
         name: `flipcrate-${name}-${range.startDay}-to-${range.endDay}.csv`,
-        content: writeCsv(columns, rows, { currency: team.currency }),
+        content: writer.getContent(),
         encoding: "utf8",
     };
 }

@@ -10,8 +10,10 @@ import {
     createHistoryArbitrary,
     replayEvents,
 } from "../../../test/tradingHistory";
+import { addDays } from "../../Domain/dates";
 import { getPeriodRange } from "../../Domain/periods";
 import { getTaxSummary } from "../taxSummary";
+import { BATCH_SIZE } from "./createSqlDataSet";
 import { buildExportFiles, countExportRows } from "./files";
 
 const SCOPE = {
@@ -108,6 +110,22 @@ test("orders are selected and dated by the team’s day", async () => {
         { Date: "2026-01-01" },
         { Date: "2026-12-31" },
     ]);
+});
+
+test("orders beyond one batch are each exported once, oldest first", async () => {
+    const orders = Array.from({ length: BATCH_SIZE + 1 }, (_, index) => ({
+        orderedAt: `${addDays("2026-01-01", index % 300)}T20:00:00Z`,
+        total: 1,
+        items: [{}, {}, {}],
+    }));
+    const database = await openTestDatabase(buildOrderRows(orders));
+
+    const records = await exportRecords(database, "orders");
+
+    const days = records.map(record => record.Date);
+    expect(days).toEqual([...days].sort());
+    expect(records).toHaveLength(3 * orders.length);
+    expect(sumColumn(records, "Order total")).toBe(orders.length);
 });
 
 test("sales include refunds and write-offs", async () => {

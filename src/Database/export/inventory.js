@@ -18,20 +18,22 @@ export const inventoryDataSet = createSqlDataSet({
         currency: ["Currency", "text"],
         status: ["Status today", "text"],
     },
-    selection: `purchasedOn, lots.title, lots.variant, barcode, retailer, orderNumber,
-        purchasedQuantity, unitCost, lots.quantity, lots.status, soldQuantity, hasReturns,
+    selection: `stock.*, lots.title, lots.variant, barcode, retailer, orderNumber,
+        purchasedQuantity, hasReturns,
         purchasedQuantity - (
-            SELECT total(quantity) FROM lotMovements WHERE inventoryItemId = lots.id AND day <= endDay
+            SELECT total(quantity) FROM lotMovements WHERE inventoryItemId = stock.id AND day <= endDay
         ) AS endingQuantity`,
-    source: "(SELECT ? AS startDay, ? AS endDay) CROSS JOIN lots",
-    lookups: `LEFT JOIN orderItems ON orderItems.id = orderItemId
+    source: "lotStock AS stock",
+    keyColumn: "stock.id",
+    lookups: `CROSS JOIN lots ON lots.id = stock.id
+        LEFT JOIN orderItems ON orderItems.id = orderItemId
         LEFT JOIN orders ON orders.id = orderId`,
-    condition: `purchasedOn <= endDay AND (
-        purchasedOn >= startDay
-        OR lots.quantity > 0
-        OR EXISTS (SELECT 1 FROM lotMovements WHERE inventoryItemId = lots.id AND day >= startDay)
+    condition: `stock.purchasedOn <= endDay AND (
+        stock.purchasedOn >= startDay
+        OR stock.quantity > 0
+        OR EXISTS (SELECT 1 FROM lotMovements WHERE inventoryItemId = stock.id AND day >= startDay)
     )`,
-    sortOrder: "purchasedOn, lots.id",
+    sortOrder: "stock.purchasedOn, stock.id",
     deriveFields: lot => ({
         itemName: formatProductName(lot),
         endingValue: calculateCost([

@@ -1,6 +1,5 @@
 import { getLocalDay } from "../../Domain/dates";
 import { ORDER_STATUSES } from "../../Domain/orders";
-import { getRangeInstants } from "../../Domain/periods";
 import { formatProductName } from "../../Domain/products";
 import { createSqlDataSet } from "./createSqlDataSet";
 
@@ -40,8 +39,8 @@ export const ordersDataSet = createSqlDataSet({
         canceledQuantity, unitPrice, shipping, tax, discount, giftCard, total, currency, isPersonal,
         needsReview, accountEmail, shipToText`,
     source: "orders LEFT JOIN orderItems ON orderId = orders.id",
-    condition: "orderedAt >= ? AND orderedAt < ?",
-    getParameters: getRangeInstants,
+    keyColumn: "orders.rowid",
+    condition: "orderedAt >= startInstant AND orderedAt < endInstant",
     sortOrder: "orderedAt, orders.id, lineIndex",
     deriveFields: (row, { timeZone, previousRow }) => ({
         day: getLocalDay(row.orderedAt, timeZone),

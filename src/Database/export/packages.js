@@ -1,6 +1,5 @@
 import { getLocalDay } from "../../Domain/dates";
 import { describePackageStatus } from "../../Domain/packages";
-import { getRangeInstants } from "../../Domain/periods";
 import { createSqlDataSet } from "./createSqlDataSet";
 
 const STATUS_INSTANT =
@@ -30,10 +29,10 @@ export const packagesDataSet = createSqlDataSet({
         trackingNumber, eta, places.label AS placeLabel, destinationText,
         ${selectOrderValues("retailer")}, ${selectOrderValues("orderNumber")}`,
     source: "packages",
+    keyColumn: "packages.rowid",
     lookups: "LEFT JOIN places ON places.id = placeId",
-    condition: `${STATUS_INSTANT} >= ? AND ${STATUS_INSTANT} < ?`,
-    getParameters: getRangeInstants,
-    sortOrder: "statusAt, packages.id",
+    condition: `${STATUS_INSTANT} >= startInstant AND ${STATUS_INSTANT} < endInstant`,
+    sortOrder: `${STATUS_INSTANT}, packages.id`,
     deriveFields: (parcel, { timeZone }) => ({
         day: getLocalDay(parcel.statusAt, timeZone),
         status: describePackageStatus(parcel).label,

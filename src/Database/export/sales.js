@@ -36,9 +36,10 @@ export const salesDataSet = createSqlDataSet({
         saleId, lot.title, lot.variant, platform, shipState, buyerName, buyerStreet, buyerCity,
         buyerState, buyerPostalCode`,
     source: "ledgerEntries AS entry",
+    keyColumn: "entry.rowid",
     lookups: `LEFT JOIN sales ON sales.id = saleId
         LEFT JOIN inventoryItems AS lot ON lot.id = entry.inventoryItemId`,
-    condition: "day BETWEEN ? AND ?",
+    condition: "day BETWEEN startDay AND endDay",
     sortOrder: "day, entry.createdAt, entry.id",
     deriveFields: entry => ({
         kind: KIND_NAMES[entry.kind],

@@ -1,7 +1,7 @@
 import { listTaxLines } from "../../Domain/taxSummary";
 import { getTaxSummary } from "../taxSummary";
 
-async function listRows(database, range) {
+async function listRows(database, { range }) {
     return listTaxLines(await getTaxSummary(database, range));
 }
 
@@ -14,7 +14,8 @@ export const taxesDataSet = {
         currency: ["Currency", "text"],
         lineNumber: ["Schedule C line", "number"],
     },
-    countRows: async (database, range) =>
-        (await listRows(database, range)).length,
-    listRows,
+    countRows: async (database, scope) =>
+        (await listRows(database, scope)).length,
+    readRows: async (transaction, scope, handleBatch) =>
+        handleBatch(await listRows(transaction, scope)),
 };
