@@ -212,7 +212,7 @@ test("acceptance 9: a packer reaches only Packer Home and Scanner, and sees no p
 test("a packer packs and ships offline", async ({ phone }) => {
     const { owner } = await joinTeam(phone, "packer");
     await createSaleToShip(owner);
-    await expect(phone.getText("To Portland, OR")).toBeVisible();
+    await expect(phone.getText("Sealed · To Portland, OR")).toBeVisible();
     await phone.setControls({ isOffline: true });
 
     await phone.pressButton("Mark packed");

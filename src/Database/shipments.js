@@ -63,11 +63,15 @@ export function listUnshippedByBarcode(database, barcode) {
     ]);
 }
 
-/** Returns the shipment whose label has one of `trackingNumbers`, or null. */
+/** Returns the shipment whose label or package has one of `trackingNumbers`, or null. */
 export async function findShipmentByNumber(database, trackingNumbers) {
     const [shipment] = await selectShipments(
         database,
-        "sales.id IN (SELECT saleId FROM labels WHERE trackingNumber IN (SELECT value FROM json_each(?)))",
+        `sales.id IN (
+            SELECT coalesce(packages.saleId, labels.saleId) FROM json_each(?) AS numbers
+            LEFT JOIN packages ON packages.trackingNumber = numbers.value
+            LEFT JOIN labels ON labels.trackingNumber = numbers.value
+        )`,
         [JSON.stringify(trackingNumbers)],
     );
     return shipment ?? null;

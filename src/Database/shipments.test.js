@@ -1,10 +1,12 @@
 import { openTestDatabase } from "../../test/database";
 import { buildLabel } from "../../test/factories/labels";
+import { buildPackage } from "../../test/factories/packages";
 import { buildSale } from "../../test/factories/sales";
 import { listLabels } from "./labels";
 import { PAGE_SIZE } from "./rows";
 import {
     countUnshipped,
+    findShipmentByNumber,
     listUnlabeled,
     listUnshipped,
     listUnshippedByBarcode,
@@ -74,6 +76,19 @@ test("a UPC read as an EAN finds its unshipped sales, oldest first", async () =>
     expect(
         listIds(await listUnshippedByBarcode(database, `0${barcode}`)),
     ).toEqual(["older", "newer"]);
+});
+
+test("a number that was corrected on the package finds its sale", async () => {
+    const trackingNumber = "1Z999AA10123456784";
+    const database = await openTestDatabase({
+        sales: [buildSale()],
+        labels: [buildLabel()],
+        packages: [buildPackage({ saleId: "sale-1", trackingNumber })],
+    });
+
+    expect(
+        await findShipmentByNumber(database, [trackingNumber]),
+    ).toMatchObject({ id: "sale-1" });
 });
 
 test("the label pages leave out a label whose sale was deleted", async () => {

@@ -50,7 +50,7 @@ const PdfField = ({ name, label }) => {
                 <AppText variant="caption" color="textSecondary" align="center">
                     {file
                         ? "Tap to choose another"
-                        : "Your marketplace’s prepaid label, up to 10 MB"}
+                        : "From your marketplace, up to 10 MB"}
                 </AppText>
             </Touchable>
         </LabeledField>

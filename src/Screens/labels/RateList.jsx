@@ -17,7 +17,6 @@ import { useIsOffline } from "../../stores/syncStore";
 
 const RateCard = ({ rate, advantage, isSelected, onPress }) => (
     <OptionCard
-        isDense
         isSelected={isSelected}
         leading={<SelectionMark isSelected={isSelected} />}
         title={formatService(rate)}

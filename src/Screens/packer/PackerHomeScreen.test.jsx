@@ -76,9 +76,9 @@ test("a sale shows its item, variant, quantity, city and label status", async ()
     await openPackerHome();
 
     for (const text of [
-        "Air Jordan 4 Black Cat · Size 10.5",
+        "Air Jordan 4 Black Cat",
         "× 2",
-        "To Detroit, MI",
+        "Size 10.5 · To Detroit, MI",
         "No label yet",
     ]) {
         expect(screen.getByText(text)).toBeOnTheScreen();
