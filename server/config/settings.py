@@ -104,7 +104,7 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
 CELERY_TASK_ROUTES = {
     "flipcrate.teams.tasks.purge_closed_teams": {"queue": "backfill"},
-    "flipcrate.teams.tasks.rebuild_team_orders": {"queue": "backfill"},
+    "flipcrate.teams.tasks.rebuild_stale_orders": {"queue": "backfill"},
     "flipcrate.inboxes.tasks.scan_all_mail": {"queue": "backfill"},
 }
 CELERY_TASK_ACKS_LATE = True
@@ -135,6 +135,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "flipcrate.teams.tasks.refresh_plans",
         "schedule": timedelta(minutes=5),
         "options": {"expires": 300},
+    },
+    "rebuild-stale-orders": {
+        "task": "flipcrate.teams.tasks.rebuild_stale_orders",
+        "schedule": timedelta(minutes=15),
     },
     "purge-closed-teams": {
         "task": "flipcrate.teams.tasks.purge_closed_teams",

@@ -52,6 +52,8 @@ class Team(models.Model):
     plan_expires_at = models.DateTimeField(null=True, blank=True)
     currency = models.CharField(max_length=3, default="USD")
     time_zone = models.CharField(max_length=64)
+    # Set from a change of currency or time zone until every order is rebuilt.
+    orders_stale_since = models.DateTimeField(null=True, blank=True)
     sync_version = models.BigIntegerField(default=0)
     sync_epoch = models.UUIDField(default=uuid4)
 

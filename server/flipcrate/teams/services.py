@@ -2,12 +2,13 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
+from django.utils import timezone
 
 from flipcrate.accounts.models import User
 from flipcrate.sync.broadcast import notify_team
 from flipcrate.sync.transactions import lock_team
 from flipcrate.teams.models import Member, MemberStatus, Plan, Role, Team
-from flipcrate.teams.tasks import rebuild_team_orders
+from flipcrate.teams.tasks import rebuild_stale_orders
 
 
 @transaction.atomic
@@ -41,6 +42,7 @@ def update_team(*, team_id: UUID, fields: dict[str, str]) -> Team:
         teams.update(**fields)
         team = teams.get()
         if (team.currency, team.time_zone) != (previous.currency, previous.time_zone):
-            transaction.on_commit(lambda: rebuild_team_orders.delay(team_id), robust=True)
+            teams.update(orders_stale_since=timezone.now())
+            transaction.on_commit(rebuild_stale_orders.delay, robust=True)
         notify_team(team_id)
     return team

@@ -34,6 +34,15 @@ def purge_closed_teams() -> None:
 
 
 @shared_task
+def rebuild_stale_orders() -> None:
+    """Also runs on a schedule, in case the task that a settings change queued was lost."""
+    for team in Team.objects.exclude(orders_stale_since=None):
+        rebuild_team_orders(team.id)
+        # A change during the rebuild keeps the team stale.
+        unchanged_team = Team.objects.filter(id=team.id, orders_stale_since=team.orders_stale_since)
+        unchanged_team.update(orders_stale_since=None)
+
+
 def rebuild_team_orders(team_id: UUID) -> None:
     """Derive lot costs and dates again, after the team's currency or time zone changed."""
     order_ids = list(Order.objects.filter(team_id=team_id).values_list("id", flat=True))
