@@ -2,7 +2,8 @@ import { buildOrderLinkTable } from "./orderLinks";
 
 function buildCountChange(row, change) {
     return `INSERT INTO packageCounts VALUES (${row}.direction, ${row}.phase, ${change})
-        ON CONFLICT DO UPDATE SET rowCount = rowCount + excluded.rowCount;`;
+        ON CONFLICT DO UPDATE SET rowCount = rowCount + excluded.rowCount;
+        DELETE FROM packageCounts WHERE rowCount = 0;`;
 }
 
 export default [
