@@ -114,6 +114,15 @@ test.each(["Mark canceled", "Delete order"])(
     },
 );
 
+test("choosing Canceled in the form warns about sold items", async () => {
+    await openOrder({}, { inventoryItems: [LOT], sales: [buildSale()] });
+    await pressButton("Edit order");
+
+    await pressButton("Canceled", "radio");
+
+    expect(await screen.findByText(/sold or returned items/)).toBeOnTheScreen();
+});
+
 test("undoing a cancellation returns a shipped order to shipped", async () => {
     const { database } = await openOrder({
         status: "canceled",

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import ChipField from "../../Components/forms/ChipField";
 import DateField from "../../Components/forms/DateField";
 import FormScreen from "../../Components/forms/FormScreen";
@@ -23,6 +24,7 @@ import { ORDER_STATUSES } from "../../Domain/orders";
 import CostFields from "./CostFields";
 import DeliveryFields from "./DeliveryFields";
 import ItemFields from "./ItemFields";
+import UsedLotsWarning from "./UsedLotsWarning";
 
 const STATUS_OPTIONS = Object.entries(ORDER_STATUSES).map(
     ([value, { label }]) => ({ value, label }),
@@ -42,6 +44,7 @@ const OrderFormScreen = ({ navigation, route }) => {
         { path: ["orderNumber"], message: "You already have this order." },
     );
     const form = useZodForm(schema, buildOrderValues(order, timeZone));
+    const status = useWatch({ control: form.control, name: "status" });
     const addOrder = useLocalWrite(createOrder);
     const editOrder = useLocalWrite(updateOrder);
 
@@ -88,6 +91,9 @@ const OrderFormScreen = ({ navigation, route }) => {
             />
             <DateField name="orderedOn" label="Order date" />
             <ChipField name="status" label="Status" options={STATUS_OPTIONS} />
+            {savedOrder && status === "canceled" && (
+                <UsedLotsWarning orderIds={[order.id]} />
+            )}
             <ItemFields />
             <CostFields isNewOrder={!savedOrder} />
             <DeliveryFields />
