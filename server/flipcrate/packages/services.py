@@ -80,6 +80,8 @@ def free_tracking_number(*, team: Team, package: Package, new_number: str) -> No
         # The retailer printed no number, so the carrier's emails made a second package.
         duplicate.events.update(package=package)
         duplicate.order_links.exclude(order__in=package.orders.all()).update(package=package)
+        if not team.reminders.filter(package=package).exists():
+            team.reminders.filter(package=duplicate).update(package=package)
         duplicate.delete()
     if package.tracking_number:
         team.former_tracking_numbers.update_or_create(

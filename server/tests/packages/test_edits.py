@@ -4,6 +4,7 @@ from flipcrate.api.errors import RequestError
 from flipcrate.packages.services import create_outbound_package
 from flipcrate.sync.transactions import lock_team
 from tests.client import push_mutation
+from tests.factories.packages import PackageFactory
 from tests.factories.places import PlaceFactory
 from tests.factories.sales import SaleFactory
 from tests.order_mail import (
@@ -156,3 +157,13 @@ def test_label_cannot_take_an_orders_number(team):
 
     with pytest.raises(RequestError, match="already tracking"):
         add_outbound_package(team)
+
+
+def test_merged_package_keeps_the_reminder_of_its_duplicate(owner):
+    package = PackageFactory(team=owner.team, tracking_number="", is_manual=True)
+    duplicate = PackageFactory(team=owner.team)
+    apply_change(owner, "reminders", "create", packageId=str(duplicate.id))
+
+    apply_change(owner, "packages", "update", package.id, trackingNumber=duplicate.tracking_number)
+
+    assert owner.team.reminders.get().package == package
