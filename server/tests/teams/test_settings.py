@@ -3,6 +3,7 @@ from decimal import Decimal
 
 import pytest
 
+from flipcrate.teams.tasks import rebuild_stale_orders
 from tests.client import create_client, pull_changes
 from tests.factories.sales import SaleFactory
 from tests.order_mail import build_confirmation, scan_emails
@@ -54,3 +55,13 @@ def test_time_zone_change_moves_a_purchase_date(team, patch_team):
     patch_team(timeZone="Pacific/Auckland")
 
     assert team.inventory_items.get().purchased_on == date(2026, 11, 17)
+
+
+def test_scheduled_task_rebuilds_orders_whose_queued_task_was_lost(owner):
+    scan_emails(owner.team, build_confirmation(currency="USD"))
+    # Outside `patch_team`, the on-commit callback that queues the task never runs.
+    create_client(owner).patch("/team", {"currency": "CAD"})
+
+    rebuild_stale_orders()
+
+    assert owner.team.inventory_items.get().unit_cost is None
