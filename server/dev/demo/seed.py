@@ -17,9 +17,11 @@ from flipcrate.teams.services import create_team
 # In one transaction, so that a running worker cannot take over a scan that a later step needs.
 @transaction.atomic
 def seed_demo_team() -> None:
-    if User.objects.filter(email=OWNER_EMAIL).exists():
+    owner, is_new = User.objects.get_or_create(
+        email=OWNER_EMAIL, defaults={"display_name": "Jordan Reyes"}
+    )
+    if not is_new:
         return
-    owner = User.objects.create(email=OWNER_EMAIL, display_name="Jordan Reyes")
     team = create_team(owner=owner, time_zone=DEMO_TIME_ZONE)
     team.plan = Plan.PRO
     team.plan_period = PlanPeriod.YEAR
