@@ -7,7 +7,7 @@ const MAX_SEARCH_WORD_COUNT = 20;
 const SEPARATORS = /[\s!-*,-/:-@[-`{-~·\u2010-\u2027]+/g;
 
 /** "Pokémon™ TCG: Scarlet & Violet" → "pokemon tcg scarlet and violet" */
-export function normalizeProductText(text) {
+function normalizeProductText(text) {
     return foldText(text.replace(/[™®©'’]/g, ""))
         .replace(/&/g, " and ")
         .replace(SEPARATORS, " ")

@@ -21,6 +21,10 @@ export function calculateRefundable(sale, editedRefundId) {
     };
 }
 
+export function isFullyRefunded(sale) {
+    return sale.refunds.length > 0 && calculateRefundable(sale).amount <= 0;
+}
+
 /** Whether undoing the restocks of `refund` would leave one of the sale's lots negative. */
 export function hasResoldUnits(sale, refund) {
     const remainingPortions = sale.lots.map(({ id, quantity }) => ({

@@ -50,7 +50,7 @@ const SuccessCard = ({
             style={[styles.card, { backgroundColor: palette.background }]}
         >
             <Svg aria-hidden {...CARD_SIZE} style={styles.artwork}>
-                <Circle cx={280} cy={96} r={120} fill={palette.circle} />
+                <Circle cx={284} cy={96} r={116} fill={palette.circle} />
                 <Crate x={260} y={74} palette="amber" />
                 <Crate x={222} y={134} palette="blue" />
                 <Crate x={298} y={134} palette="white" />

@@ -7,7 +7,7 @@ import ConfirmSheet from "../../Components/sheets/ConfirmSheet";
 import { useSheet } from "../../Components/sheets/useSheet";
 import { useLocalMutation } from "../../Database/hooks";
 import { deleteSale } from "../../Database/sales";
-import { calculateRefundable } from "../../Domain/refunds";
+import { isFullyRefunded } from "../../Domain/refunds";
 
 const SaleActions = ({ sale }) => {
     const navigation = useNavigation();
@@ -15,11 +15,10 @@ const SaleActions = ({ sale }) => {
     const deletion = useLocalMutation(deleteSale, {
         onSuccess: () => navigation.goBack(),
     });
-    const refundable = calculateRefundable(sale);
     return (
         <>
             <ButtonRow>
-                {(refundable.amount > 0 || sale.refunds.length === 0) && (
+                {!isFullyRefunded(sale) && (
                     <Button
                         isCompact
                         variant="tonal"
@@ -43,7 +42,7 @@ const SaleActions = ({ sale }) => {
             <ConfirmSheet
                 {...deletionSheet.props}
                 title="Delete this sale?"
-                message="Its units go back into your inventory, and its profit and any refunds leave your totals."
+                message="Its units go back into your inventory. Any refunds and its shipping label are deleted too."
                 confirmLabel="Delete"
                 onConfirm={() => deletion.mutate(sale.id)}
             />

@@ -12,6 +12,7 @@ import ScreenLayout from "../../Components/layout/ScreenLayout";
 import ListRow from "../../Components/ListRow";
 import PostalAddress from "../../Components/privacy/PostalAddress";
 import PrivacyButton from "../../Components/privacy/PrivacyButton";
+import { isFullyRefunded } from "../../Domain/refunds";
 import { formatBuyerAddress } from "../../Domain/sales";
 import SaleLabelCard from "../labels/SaleLabelCard";
 import SaleActions from "./SaleActions";
@@ -96,13 +97,16 @@ const SaleDetailScreen = ({ navigation, route }) => {
                 </>
             }
             footer={
-                <Button
-                    label="Share success card"
-                    icon={Share}
-                    onPress={() =>
-                        navigation.navigate("SaleSuccessCard", { saleId })
-                    }
-                />
+                sale &&
+                !isFullyRefunded(sale) && (
+                    <Button
+                        label="Share success card"
+                        icon={Share}
+                        onPress={() =>
+                            navigation.navigate("SaleSuccessCard", { saleId })
+                        }
+                    />
+                )
             }
         >
             {sale && <SaleDetails sale={sale} />}

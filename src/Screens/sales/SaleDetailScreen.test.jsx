@@ -107,6 +107,15 @@ describe("refunds", () => {
         );
     });
 
+    test("a fully refunded sale offers no refund and no success card", async () => {
+        await openSale({ refunds: [buildRefund()] });
+
+        expect(screen.getByText("Profit after refunds")).toBeOnTheScreen();
+        expect(
+            screen.queryByRole("button", { name: /Log refund|success card/ }),
+        ).toBeNull();
+    });
+
     test("editing a refund queues only the edited field", async () => {
         const { database } = await openSale({
             refunds: [buildRefund({ refundedOn: "2026-11-19" })],
