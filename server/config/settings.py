@@ -105,53 +105,31 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1
 CELERY_TASK_ROUTES = {
     "flipcrate.teams.tasks.purge_closed_teams": {"queue": "backfill"},
     "flipcrate.teams.tasks.rebuild_stale_orders": {"queue": "backfill"},
+    "flipcrate.inboxes.tasks.purge_removed_inboxes": {"queue": "backfill"},
     "flipcrate.inboxes.tasks.scan_all_mail": {"queue": "backfill"},
 }
-CELERY_TASK_ACKS_LATE = True
-CELERY_TASK_REJECT_ON_WORKER_LOST = True
+# The schedule repeats any interrupted task, and a Celery 5.7 worker that holds an unacknowledged
+# task crashes when it loses Redis.
+CELERY_TASK_ACKS_LATE = False
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+TASK_INTERVALS = {
+    "flipcrate.accounts.tasks.delete_expired_credentials": timedelta(days=1),
+    "flipcrate.alerts.tasks.queue_due_emails": timedelta(seconds=15),
+    "flipcrate.inboxes.tasks.delete_expired_attempts": timedelta(hours=1),
+    "flipcrate.inboxes.tasks.purge_removed_inboxes": timedelta(minutes=15),
+    "flipcrate.inboxes.tasks.queue_due_scans": timedelta(minutes=1),
+    "flipcrate.labels.tasks.queue_interrupted_purchases": timedelta(minutes=1),
+    "flipcrate.oauth.tasks.delete_expired_flows": timedelta(hours=1),
+    "flipcrate.packages.tasks.queue_due_polls": timedelta(minutes=1),
+    "flipcrate.teams.tasks.purge_closed_teams": timedelta(hours=1),
+    "flipcrate.teams.tasks.rebuild_stale_orders": timedelta(minutes=15),
+    "flipcrate.teams.tasks.refresh_plans": timedelta(minutes=5),
+}
+# A run expires when the next is due, so that a worker outage leaves no backlog of repeats.
 CELERY_BEAT_SCHEDULE = {
-    "queue-due-alert-emails": {
-        "task": "flipcrate.alerts.tasks.queue_due_emails",
-        "schedule": timedelta(seconds=15),
-        "options": {"expires": 15},
-    },
-    "queue-due-polls": {
-        "task": "flipcrate.packages.tasks.queue_due_polls",
-        "schedule": timedelta(minutes=1),
-    },
-    "queue-due-scans": {
-        "task": "flipcrate.inboxes.tasks.queue_due_scans",
-        "schedule": timedelta(minutes=1),
-        "options": {"expires": 60},
-    },
-    "queue-interrupted-label-purchases": {
-        "task": "flipcrate.labels.tasks.queue_interrupted_purchases",
-        "schedule": timedelta(minutes=1),
-        "options": {"expires": 60},
-    },
-    "refresh-plans": {
-        "task": "flipcrate.teams.tasks.refresh_plans",
-        "schedule": timedelta(minutes=5),
-        "options": {"expires": 300},
-    },
-    "rebuild-stale-orders": {
-        "task": "flipcrate.teams.tasks.rebuild_stale_orders",
-        "schedule": timedelta(minutes=15),
-    },
-    "purge-closed-teams": {
-        "task": "flipcrate.teams.tasks.purge_closed_teams",
-        "schedule": timedelta(hours=1),
-    },
-    "delete-expired-consent-flows": {
-        "task": "flipcrate.oauth.tasks.delete_expired_flows",
-        "schedule": timedelta(hours=1),
-    },
-    "delete-expired-credentials": {
-        "task": "flipcrate.accounts.tasks.delete_expired_credentials",
-        "schedule": timedelta(days=1),
-    },
+    task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+    for task, interval in TASK_INTERVALS.items()
 }
 
 # API
@@ -203,6 +181,8 @@ IMAP_ALLOWED_HOSTS = env.list("IMAP_ALLOWED_HOSTS", default=[])
 IMAP_CA_FILE = env.str("IMAP_CA_FILE", default="")
 IMAP_CONNECT_TIMEOUT_SECONDS = 8
 IMAP_READ_TIMEOUT_SECONDS = 60
+IMAP_FAILURES_PER_TEAM_PER_HOUR = 15
+IMAP_FAILURES_PER_IP_PER_HOUR = 30
 
 # The dotted paths of callables that take a MailboxAccount and return a Mailbox.
 MAILBOX_BACKENDS = {
