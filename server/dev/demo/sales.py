@@ -67,12 +67,14 @@ BUYERS = [
 # Days ago, item, quantity, ship state.
 RECENT_SALES = [
     (8, drops.JORDAN_11, 1, ShipState.SHIPPED),
-    (5, drops.JORDAN_11, 1, ShipState.SHIPPED),
-    (3, drops.RIVALS_ETB, 2, ShipState.SHIPPED),
-    (2, drops.CHARIZARD_UPC, 1, ShipState.SHIPPED),
+    (5, drops.RIVALS_ETB, 2, ShipState.SHIPPED),
+    (3, drops.RTX_5080, 1, ShipState.SHIPPED),
+    (3, drops.JORDAN_11, 1, ShipState.SHIPPED),
+    (2, drops.BUNDLE_151, 4, ShipState.SHIPPED),
+    (2, drops.PS5_PRO, 1, ShipState.SHIPPED),
     (1, drops.CHARIZARD_UPC, 1, ShipState.PACKED),
-    (1, drops.CHARIZARD_UPC, 1, ShipState.TO_PACK),
-    (0, drops.JORDAN_11, 1, ShipState.TO_PACK),
+    (1, drops.SPARKS_BOX, 1, ShipState.TO_PACK),
+    (0, drops.JORDAN_4, 1, ShipState.TO_PACK),
     (0, drops.PRISMATIC_ETB, 2, ShipState.TO_PACK),
 ]
 
@@ -88,8 +90,8 @@ def seed_sales(*, team: Team) -> None:
         for title, barcode in BARCODES.items():
             team.inventory_items.filter(title=title).update(barcode=barcode)
         seed_write_off(team)
-        seed_past_sales(team, random)
         seed_recent_sales(team)
+        seed_past_sales(team, random)
         seed_refund(team)
 
 
@@ -156,7 +158,7 @@ def seed_recent_sales(team: Team) -> None:
     for (days_ago, item, quantity, ship_state), buyer in zip(RECENT_SALES, cycle(BUYERS)):
         listing = LISTINGS[item.title]
         sell_units(
-            list_units(team, title=item.title)[:quantity],
+            list_units(team, title=item.title)[-quantity:],
             unit_price=listing.unit_price,
             platform=listing.platforms[0],
             **build_progress(get_date_in(-days_ago), ship_state),
