@@ -48,6 +48,7 @@ export const automation = {
     executeSql: sql => useSyncStore.getState().replica.database.execute(sql),
     getNotifications: () => useNotificationCenter.getState(),
     listDatabaseFiles,
+    isSignedIn: () => useSessionStore.getState().tokens !== null,
     listRouteNames: role => listRoutes(role).map(({ name }) => name),
     openRoute: ({ name, params }) => openRoute(name, params),
     setControls: controls => useControls.setState(controls),
