@@ -1,30 +1,45 @@
 // An instant is "2026-11-19T14:41:00Z", a day "2026-11-19", a month "2026-11" and a time "09:41".
 // Days and months are the team's. dayjs's timezone plugin gives wrong results on Hermes.
 import dayjs from "dayjs";
+import { listEquivalentTimeZones } from "./timeZones";
 
 const DAY_FORMAT = "YYYY-MM-DD";
 
 const formattersByTimeZone = new Map();
 
+function isKnownTimeZone(timeZone) {
+    try {
+        return Boolean(new Intl.DateTimeFormat("en-US", { timeZone }));
+    } catch {
+        return false;
+    }
+}
+
+function createFormatter(timeZone) {
+    return new Intl.DateTimeFormat("en-US", {
+        // Hermes uses the phone's zone names, so an older phone has Europe/Kiev but no Europe/Kyiv.
+        timeZone:
+            listEquivalentTimeZones(timeZone).find(isKnownTimeZone) ?? timeZone,
+        hourCycle: "h23",
+        year: "numeric",
+        month: "2-digit",
+        day: "2-digit",
+        hour: "2-digit",
+        minute: "2-digit",
+    });
+}
+
 /** Returns "YYYY-MM-DDTHH:mm" as a clock in `timeZone` shows `instant`. */
 function getLocalDateTime(instant, timeZone) {
     if (!formattersByTimeZone.has(timeZone)) {
-        const formatter = new Intl.DateTimeFormat("en-US", {
-            timeZone,
-            hourCycle: "h23",
-            year: "numeric",
-            month: "2-digit",
-            day: "2-digit",
-            hour: "2-digit",
-            minute: "2-digit",
-        });
-        formattersByTimeZone.set(timeZone, formatter);
+        formattersByTimeZone.set(timeZone, createFormatter(timeZone));
     }
     const [month, day, year, hour, minute] = formattersByTimeZone
         .get(timeZone)
         .format(new Date(instant))
         .match(/\d+/g);
-    return `${year}-${month}-${day}T${hour}:${minute}`;
+    // On Android, Hermes can treat h23 as h24 and format midnight as hour 24.
+    return `${year}-${month}-${day}T${hour === "24" ? "00" : hour}:${minute}`;
 }
 
 export function getDeviceTimeZone() {

@@ -8,6 +8,17 @@ const zonesByName = new Map(
         .concat(zones.map(zone => [zone.name, zone])),
 );
 
+/** Returns `name`, then its aliases, then the other zones of the same standard time. */
+export function listEquivalentTimeZones(name) {
+    const zone = zonesByName.get(name);
+    const similarNames = zones
+        .filter(
+            ({ alternativeName }) => alternativeName === zone?.alternativeName,
+        )
+        .map(similarZone => similarZone.name);
+    return [name, ...(zone?.group ?? []), ...similarNames];
+}
+
 /** "America/New_York" → "New York" */
 export function formatTimeZone(name) {
     return name.split("/").pop().replace(/_/g, " ");
