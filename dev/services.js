@@ -24,6 +24,7 @@ export const previewServices = {
     camera,
     clipboard,
     DatePicker,
+    deleteTemporaryFiles: async () => {},
     documentPicker,
     fileSharing,
     haptics: { signalSuccess() {} },

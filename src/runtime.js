@@ -29,6 +29,15 @@ export async function stopRuntime() {
     runtime?.stop();
 }
 
+/** Keeps a team's labels and exports from outlasting its replica. Returns an unsubscribe function. */
+function deleteFilesOnReplicaClose({ deleteTemporaryFiles }) {
+    return useSyncStore.subscribe((state, previousState) => {
+        if (previousState.replica && !state.replica) {
+            deleteTemporaryFiles().catch(console.error);
+        }
+    });
+}
+
 async function createRuntime(adapters) {
     const { apiUrl, network, preferenceStorage, secureStorage } = adapters;
     const services = {
@@ -56,6 +65,7 @@ async function createRuntime(adapters) {
     ]);
     unsubscribers.push(
         services.notifier.stop,
+        deleteFilesOnReplicaClose(adapters),
         network.subscribe(isConnected =>
             useSyncStore.setState({ isConnected }),
         ),

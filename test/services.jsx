@@ -29,6 +29,7 @@ export function createTestServices(handlers) {
             writeText: jest.fn(async () => {}),
         },
         DatePicker,
+        deleteTemporaryFiles: jest.fn(async () => {}),
         documentPicker: {
             pickPdf: jest.fn(async () => ({
                 name: "ebay-label.pdf",

@@ -5,6 +5,9 @@ import { parseDecimal } from "../Domain/money";
 import { endpoints } from "./endpoints";
 import { ApiError } from "./errors";
 
+// A 10 MB file needs longer than the default on a mobile connection.
+const PDF_TIMEOUT_MS = 120_000;
+
 /**
  * Returns the rates cheapest first, each with its `cost` in cents.
  * @param {RateQueryRequest} rateQuery
@@ -33,7 +36,10 @@ export async function attachLabel(apiClient, { pdf, ...fields }) {
         body.append(name, String(value)),
     );
     body.append("pdf", pdf.formPart);
-    return (await apiClient.postForm(endpoints.labelAttachment, body)).data;
+    const { data } = await apiClient.postForm(endpoints.labelAttachment, body, {
+        timeout: PDF_TIMEOUT_MS,
+    });
+    return data;
 }
 
 export async function setLabelSharing(apiClient, { id, isSharedWithPackers }) {
@@ -49,6 +55,7 @@ export async function fetchLabelPdf(apiClient, id) {
     try {
         const { data } = await apiClient.get(endpoints.labelPdf(id), {
             responseType: "arraybuffer",
+            timeout: PDF_TIMEOUT_MS,
         });
         return fromByteArray(new Uint8Array(data));
     } catch (error) {

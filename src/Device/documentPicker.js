@@ -1,4 +1,26 @@
-import { errorCodes, pick, types } from "@react-native-documents/picker";
+import {
+    errorCodes,
+    keepLocalCopy,
+    pick,
+    types,
+} from "@react-native-documents/picker";
+import { moveToTemporaryFile } from "./temporaryFiles";
+
+const DEFAULT_NAME = "label.pdf";
+
+/** iOS can delete a picked file while its form is still open. Returns the URI of a lasting copy. */
+async function copyPickedFile({ uri }) {
+    const [copy] = await keepLocalCopy({
+        files: [{ uri, fileName: DEFAULT_NAME }],
+        destination: "cachesDirectory",
+    });
+    if (copy.status === "error") {
+        throw new Error(
+            `keepLocalCopy failed with copyError=${copy.copyError}`,
+        );
+    }
+    return moveToTemporaryFile({ name: DEFAULT_NAME, uri: copy.localUri });
+}
 
 export const documentPicker = {
     /**
@@ -9,11 +31,12 @@ export const documentPicker = {
     async pickPdf() {
         try {
             const [file] = await pick({ type: types.pdf });
-            const name = file.name ?? "label.pdf";
+            const name = file.name ?? DEFAULT_NAME;
+            const uri = await copyPickedFile(file);
             return {
                 name,
                 size: file.size,
-                formPart: { uri: file.uri, name, type: "application/pdf" },
+                formPart: { uri, name, type: "application/pdf" },
             };
         } catch (error) {
             if (error.code === errorCodes.OPERATION_CANCELED) {

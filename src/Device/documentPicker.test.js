@@ -1,11 +1,18 @@
-import { pick } from "@react-native-documents/picker";
+import { keepLocalCopy, pick } from "@react-native-documents/picker";
 
 import { documentPicker } from "./documentPicker";
 
 jest.mock("@react-native-documents/picker", () => ({
     errorCodes: { OPERATION_CANCELED: "OPERATION_CANCELED" },
+    keepLocalCopy: jest.fn(async ({ files: [{ uri }] }) => [
+        { status: "success", localUri: `copy of ${uri}` },
+    ]),
     pick: jest.fn(),
     types: { pdf: "application/pdf" },
+}));
+
+jest.mock("./temporaryFiles", () => ({
+    moveToTemporaryFile: async ({ uri }) => `temporary ${uri}`,
 }));
 
 test.each([
@@ -18,11 +25,20 @@ test.each([
         name: expectedName,
         size: 120,
         formPart: {
-            uri: "content://downloads/7",
+            uri: "temporary copy of content://downloads/7",
             name: expectedName,
             type: "application/pdf",
         },
     });
+});
+
+test("a failed copy rejects", async () => {
+    pick.mockResolvedValue([{ uri: "content://downloads/7" }]);
+    keepLocalCopy.mockResolvedValueOnce([
+        { status: "error", copyError: "ENOSPC" },
+    ]);
+
+    await expect(documentPicker.pickPdf()).rejects.toThrow("copyError=ENOSPC");
 });
 
 test("canceling resolves to null", async () => {

@@ -1,5 +1,5 @@
-import { CachesDirectoryPath, writeFile } from "@dr.pogodin/react-native-fs";
 import Share from "react-native-share";
+import { writeTemporaryFile } from "./temporaryFiles";
 
 export const fileSharing = {
     /**
@@ -7,13 +7,7 @@ export const fileSharing = {
      * @param {{mimeType: string, files: {name: string, content: string, encoding: "utf8" | "base64"}[]}} options
      */
     async shareFiles({ mimeType, files }) {
-        const urls = [];
-        for (const { name, content, encoding } of files) {
-            // Android's file provider exposes only the cache directory.
-            const path = `${CachesDirectoryPath}/${name}`;
-            await writeFile(path, content, encoding);
-            urls.push(`file://${path}`);
-        }
+        const urls = await Promise.all(files.map(writeTemporaryFile));
         await Share.open({ urls, type: mimeType, failOnCancel: false });
     },
 };

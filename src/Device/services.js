@@ -11,6 +11,7 @@ import PdfViewer from "./PdfViewer";
 import { createPush } from "./push";
 import { preferenceStorage, secureStorage } from "./storage";
 import { systemBrowser } from "./systemBrowser";
+import { deleteTemporaryFiles } from "./temporaryFiles";
 import { viewCapture } from "./viewCapture";
 
 export const deviceServices = {
@@ -18,6 +19,7 @@ export const deviceServices = {
     camera,
     clipboard,
     DatePicker,
+    deleteTemporaryFiles,
     documentPicker,
     fileSharing,
     haptics,

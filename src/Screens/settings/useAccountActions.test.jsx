@@ -38,6 +38,14 @@ test("signing out revokes the refresh token", async () => {
     expect(revokeToken).toHaveReturnedWith({ refreshToken: "refresh-1" });
 });
 
+test("signing out deletes shared and previewed files", async () => {
+    const { services } = await renderApp({ route: "Settings" });
+
+    await signOut();
+
+    expect(services.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
 test("signing out works offline and without a team", async () => {
     await renderApp({ session: buildSession({ memberships: [] }) });
 
