@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Clock from "lucide-react-native/icons/clock";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useApiMutation } from "../../Api/hooks";
 import { verifyIdentity } from "../../Api/oauth";
-import { sendSignInCode, verifySignInCode } from "../../Api/session";
+import { verifySignInCode } from "../../Api/session";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
 import FieldError from "../../Components/forms/FieldError";
@@ -13,50 +13,11 @@ import Icon from "../../Components/Icon";
 import IconButton from "../../Components/IconButton";
 import HeroLayout from "../../Components/layout/HeroLayout";
 import TextButton from "../../Components/TextButton";
-import { showToast } from "../../Components/toasts";
 import { spacing } from "../../Config/tokens";
 import { getDeviceTimeZone } from "../../Domain/dates";
 import { useSessionStore } from "../../stores/sessionStore";
 import CodeInput, { CODE_LENGTH } from "./CodeInput";
-
-const RESEND_DELAY_SECONDS = 30;
-
-const ResendButton = ({ email, onResend }) => {
-    const [remainingSeconds, setRemainingSeconds] =
-        useState(RESEND_DELAY_SECONDS);
-    const resending = useApiMutation(sendSignInCode, {
-        onSuccess() {
-            setRemainingSeconds(RESEND_DELAY_SECONDS);
-            showToast("We sent a new code");
-            onResend();
-        },
-    });
-
-    useEffect(() => {
-        if (remainingSeconds > 0) {
-            const timer = setTimeout(
-                () => setRemainingSeconds(remainingSeconds - 1),
-                1000,
-            );
-            return () => clearTimeout(timer);
-        }
-    }, [remainingSeconds]);
-
-    if (remainingSeconds > 0) {
-        return (
-            <AppText variant="label" color="textSecondary">
-                Resend in 0:{String(remainingSeconds).padStart(2, "0")}
-            </AppText>
-        );
-    }
-    return (
-        <TextButton
-            label="Resend code"
-            disabled={resending.isPending}
-            onPress={() => resending.mutate({ email })}
-        />
-    );
-};
+import ResendButton from "./ResendButton";
 
 /** With the `identityToken` parameter, the code also links a Google or Microsoft account. */
 const CodeEntryScreen = ({ route }) => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildStartedFlow } from "../../../test/factories/oauth";
 import { buildSession } from "../../../test/factories/session";
 import { fillField, pressButton, renderApp } from "../../../test/renderApp";
@@ -64,4 +64,30 @@ test("signing in another way links no identity", async () => {
     await enterEmailedCode();
 
     expect(verifyCode.mock.lastCall[0].url).toBe("/auth/verify");
+});
+
+async function waitInMailApp(durationMs) {
+    jest.setSystemTime(Date.now() + durationMs);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+test("time in another app counts toward resending the code", async () => {
+    await openSignIn();
+    await fillField("Email", "jordan@example.com");
+    await pressButton("Email me a code");
+
+    await waitInMailApp(30_000);
+
+    expect(screen.getByRole("button", { name: "Resend code" })).toBeEnabled();
+});
+
+test("resending the code restarts the countdown", async () => {
+    await openSignIn();
+    await fillField("Email", "jordan@example.com");
+    await pressButton("Email me a code");
+    await waitInMailApp(30_000);
+
+    await pressButton("Resend code");
+
+    expect(screen.getByText("Resend in 0:30")).toBeOnTheScreen();
 });
