@@ -1,6 +1,7 @@
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../Config/tokens";
 import { useCapabilitiesStore } from "../stores/capabilitiesStore";
+import { openLink } from "./openLink";
 import TextButton from "./TextButton";
 
 /** Links to the operator's terms and privacy policy, where the server names them. */
@@ -15,14 +16,14 @@ const LegalLinks = () => {
                 <TextButton
                     role="link"
                     label="Terms"
-                    onPress={() => Linking.openURL(termsUrl)}
+                    onPress={() => openLink(termsUrl)}
                 />
             )}
             {privacyUrl !== "" && (
                 <TextButton
                     role="link"
                     label="Privacy"
-                    onPress={() => Linking.openURL(privacyUrl)}
+                    onPress={() => openLink(privacyUrl)}
                 />
             )}
         </View>

@@ -8,6 +8,7 @@ const ProgressBar = ({ label, progress }) => {
     const percentage = Math.round(100 * Math.min(progress, 1));
     return (
         <View
+            accessible
             role="progressbar"
             aria-label={label}
             aria-valuemin={0}

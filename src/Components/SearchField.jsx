@@ -9,7 +9,7 @@ import IconButton from "./IconButton";
 /** The search box under the app bar. `trailing` shows while it is empty. */
 const SearchField = ({ label, placeholder, value, onChangeText, trailing }) => {
     const styles = useStyles();
-    const { colors } = useTheme();
+    const { colors, isDark } = useTheme();
     const isActive = value !== "";
     return (
         <View style={[styles.field, isActive && styles.activeField]}>
@@ -26,6 +26,7 @@ const SearchField = ({ label, placeholder, value, onChangeText, trailing }) => {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
+                keyboardAppearance={isDark ? "dark" : "light"}
                 maxFontSizeMultiplier={1.5}
                 style={styles.input}
             />
@@ -62,6 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingVertical: 0,
         fontFamily: fonts.regular,
         fontSize: 14,
+        includeFontPadding: false,
         color: colors.text,
     },
 }));

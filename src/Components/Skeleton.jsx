@@ -46,6 +46,7 @@ const Skeleton = () => {
 
     return (
         <Animated.View
+            accessible
             role="progressbar"
             aria-label="Loading"
             style={[styles.cards, animatedStyle]}

@@ -6,25 +6,33 @@ import Toast from "react-native-toast-message";
 import { shadows, spacing } from "../Config/tokens";
 import Banner from "./Banner";
 import FreeText from "./privacy/FreeText";
+import { useAnnouncement } from "./useAnnouncement";
 
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 88;
 
-function renderToast({ type, text1, isVisible, props: { action } }) {
+const ToastBanner = ({ type, message, action }) => {
+    useAnnouncement(message);
+
     const runAction = () => {
         Toast.hide();
         action.onPress();
     };
+
     return (
-        isVisible && (
-            <Banner
-                tone="inverse"
-                icon={type === "error" ? CircleAlert : CircleCheck}
-                title={<FreeText text={text1} />}
-                action={action && { label: action.label, onPress: runAction }}
-                style={styles.toast}
-            />
-        )
+        <Banner
+            tone="inverse"
+            icon={type === "error" ? CircleAlert : CircleCheck}
+            title={<FreeText text={message} />}
+            action={action && { label: action.label, onPress: runAction }}
+            style={styles.toast}
+        />
+    );
+};
+
+function renderToast({ type, text1, isVisible, props: { action } }) {
+    return (
+        isVisible && <ToastBanner type={type} message={text1} action={action} />
     );
 }
 

@@ -1,6 +1,8 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+    DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import Button from "../Components/Button";
 import Sheet from "../Components/sheets/Sheet";
@@ -8,31 +10,37 @@ import { useTheme } from "../Config/theme";
 
 const VALUE_FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
 
-/** Open while mounted. `value` is "YYYY-MM-DD" in date `mode` and "HH:mm" in time `mode`. */
-const DatePicker = ({ mode, title, value, onSelect, onClose }) => {
-    const { isDark } = useTheme();
-    const [selectedDate, setSelectedDate] = useState(() =>
-        dayjs(mode === "time" ? `2000-01-01T${value}` : value).toDate(),
+const AndroidDialog = ({ mode, initialDate, onConfirm, onClose }) => {
+    // DateTimePicker would reset the open dialog to its `value` on every render.
+    const openDialog = useEffectEvent(() =>
+        DateTimePickerAndroid.open({
+            mode,
+            value: initialDate,
+            onValueChange: (event, date) => onConfirm(date),
+            onDismiss: onClose,
+        }),
     );
 
-    const confirmDate = date => {
-        onClose();
-        onSelect(dayjs(date).format(VALUE_FORMATS[mode]));
-    };
+    useEffect(() => {
+        openDialog();
+        return () => {
+            DateTimePickerAndroid.dismiss(mode).catch(console.warn);
+        };
+    }, [mode]);
 
-    // Android presents its own dialog; iOS draws an inline control.
-    if (Platform.OS === "android") {
-        return (
-            <DateTimePicker
-                mode={mode}
-                value={selectedDate}
-                onValueChange={(event, date) => confirmDate(date)}
-                onDismiss={onClose}
-            />
-        );
-    }
+    return null;
+};
+
+const IosSheet = ({ mode, title, initialDate, onConfirm, onClose }) => {
+    const { isDark } = useTheme();
+    const [selectedDate, setSelectedDate] = useState(initialDate);
     return (
-        <Sheet isOpen title={title} onClose={onClose}>
+        <Sheet
+            isOpen
+            isContentDraggable={false}
+            title={title}
+            onClose={onClose}
+        >
             <DateTimePicker
                 mode={mode}
                 display={mode === "date" ? "inline" : "spinner"}
@@ -41,8 +49,29 @@ const DatePicker = ({ mode, title, value, onSelect, onClose }) => {
                 onValueChange={(event, date) => setSelectedDate(date)}
                 style={styles.picker}
             />
-            <Button label="Done" onPress={() => confirmDate(selectedDate)} />
+            <Button label="Done" onPress={() => onConfirm(selectedDate)} />
         </Sheet>
+    );
+};
+
+/** Open while mounted. `value` is "YYYY-MM-DD" in date `mode` and "HH:mm" in time `mode`. */
+const DatePicker = ({ mode, title, value, onSelect, onClose }) => {
+    const Picker = Platform.OS === "android" ? AndroidDialog : IosSheet;
+    const dateText = mode === "time" ? `2000-01-01T${value}` : value;
+
+    const confirmDate = date => {
+        onClose();
+        onSelect(dayjs(date).format(VALUE_FORMATS[mode]));
+    };
+
+    return (
+        <Picker
+            mode={mode}
+            title={title}
+            initialDate={dayjs(dateText).toDate()}
+            onConfirm={confirmDate}
+            onClose={onClose}
+        />
     );
 };
 

@@ -150,7 +150,8 @@ export function createPush() {
         if (needsLaunchCheck && !unopenedTarget) {
             notifee
                 .getInitialNotification()
-                .then(launch => launch && reportTap(launch.notification));
+                .then(launch => launch && reportTap(launch.notification))
+                .catch(console.error);
         }
         needsLaunchCheck = false;
         listener = onTap;

@@ -56,7 +56,7 @@ export function useNotifications() {
 
     useEffect(() => {
         if (hasInbox) {
-            requestNotifications();
+            requestNotifications().catch(console.error);
         }
     }, [hasInbox, requestNotifications]);
 }

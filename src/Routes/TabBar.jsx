@@ -8,6 +8,13 @@ import { routeIcons } from "./menuGroups";
 
 const TabBar = ({ state, navigation, insets }) => {
     const styles = useStyles();
+
+    const openTab = ({ key, name, params }) => {
+        // On the open tab, this event scrolls back to the top.
+        navigation.emit({ type: "tabPress", target: key });
+        navigation.navigate(name, params);
+    };
+
     return (
         <View
             role="tablist"
@@ -16,7 +23,8 @@ const TabBar = ({ state, navigation, insets }) => {
                 { paddingBottom: Math.max(insets.bottom, spacing.xs) },
             ]}
         >
-            {state.routes.map(({ name, params }, index) => {
+            {state.routes.map((route, index) => {
+                const { name } = route;
                 const isSelected = index === state.index;
                 const color = isSelected ? "link" : "textSecondary";
                 return (
@@ -24,7 +32,7 @@ const TabBar = ({ state, navigation, insets }) => {
                         key={name}
                         role="tab"
                         aria-selected={isSelected}
-                        onPress={() => navigation.navigate(name, params)}
+                        onPress={() => openTab(route)}
                         style={styles.tab}
                     >
                         <View

@@ -72,7 +72,7 @@ const TextField = ({
 export default TextField;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    // No lineHeight: on iOS it pushes an input's text off center.
+    // A lineHeight on iOS, or font padding on Android, pushes an input's text off center.
     input: {
         flex: 1,
         minWidth: 0,
@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         padding: 0,
         fontFamily: typography.input.fontFamily,
         fontSize: typography.input.fontSize,
+        includeFontPadding: false,
         color: colors.text,
     },
 }));

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
@@ -67,6 +68,7 @@ const CardList = ({
     const refreshControl = useRefreshControl();
     const { isScrollingDown, handleScroll } = useScrollDirection();
     const listRef = useRef(null);
+    useScrollToTop(listRef);
 
     useEffect(() => {
         listRef.current.scrollToTop({ animated: false });

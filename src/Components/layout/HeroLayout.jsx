@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, useTheme } from "../../Config/theme";
 import { radii, spacing } from "../../Config/tokens";
+import { useFocusedInputScroll } from "./useFocusedInputScroll";
 
 /**
  * The frame of screens that need no open team: a blue `hero` that scrolls with the sheet below it.
@@ -16,14 +17,15 @@ const HeroLayout = ({
     const styles = useStyles();
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
+    const scrollProps = useFocusedInputScroll();
     return (
         <KeyboardAvoidingView
             behavior="padding"
             style={[styles.screen, { paddingTop: insets.top }]}
         >
             <ScrollView
+                {...scrollProps}
                 bounces={false}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.expanded}
             >
                 <View style={[styles.hero, isHeroExpanded && styles.expanded]}>

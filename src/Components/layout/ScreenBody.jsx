@@ -1,13 +1,18 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { ScrollView, StyleSheet } from "react-native";
 import { spacing } from "../../Config/tokens";
+import { useFocusedInputScroll } from "./useFocusedInputScroll";
 import { useRefreshControl } from "./useRefreshControl";
 
 /** The scrolling column of cards inside ScreenLayout. */
 const ScreenBody = ({ isRefreshable = true, children }) => {
     const refreshControl = useRefreshControl();
+    const scrollProps = useFocusedInputScroll();
+    useScrollToTop(scrollProps.ref);
+
     return (
         <ScrollView
-            keyboardShouldPersistTaps="handled"
+            {...scrollProps}
             refreshControl={isRefreshable ? refreshControl : undefined}
             contentContainerStyle={styles.content}
         >

@@ -8,6 +8,7 @@ import AppBar from "./AppBar";
 import QueryState from "./QueryState";
 import SyncBanner from "./SyncBanner";
 import TopLevelActions from "./TopLevelActions";
+import { useIsKeyboardOpen } from "./useIsKeyboardOpen";
 
 /**
  * The frame of every signed-in screen: app bar and `header` in blue, `children` on the rounded
@@ -27,7 +28,8 @@ const ScreenLayout = ({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-    const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+    const isKeyboardOpen = useIsKeyboardOpen();
+    const bottomInset = isAboveTabBar || isKeyboardOpen ? 0 : insets.bottom;
     const hasData = !query || (query.isSuccess && query.data !== null);
 
     return (
@@ -42,7 +44,7 @@ const ScreenLayout = ({
             />
             {header && <View style={styles.header}>{header}</View>}
             <View style={styles.sheet}>
-                <SyncBanner />
+                {!isKeyboardOpen && <SyncBanner />}
                 <View style={styles.content}>
                     {hasData ? children : <QueryState query={query} />}
                 </View>

@@ -4,12 +4,13 @@ import {
     BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
-import { BackHandler, Keyboard, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../Config/theme";
 import { radii, spacing } from "../../Config/tokens";
 import AppText from "../AppText";
+import { useBackButton } from "../useBackButton";
 
 const ANIMATION = { duration: 280, easing: Easing.out(Easing.cubic) };
 
@@ -27,35 +28,38 @@ const Backdrop = ({ style, ...backdropProps }) => {
     );
 };
 
-const OpenSheet = ({ title, message, onClose, children }) => {
+const OpenSheet = ({
+    title,
+    message,
+    isContentDraggable = true,
+    onClose,
+    children,
+}) => {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const modalRef = useRef(null);
 
     useEffect(() => {
+        const modal = modalRef.current;
         Keyboard.dismiss();
-        modalRef.current.present();
+        modal.present();
+        // Unmounting alone leaves a modal on screen if its opening animation has not begun.
+        return () => modal.dismiss();
     }, []);
 
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener(
-            "hardwareBackPress",
-            () => {
-                onClose();
-                return true;
-            },
-        );
-        return () => subscription.remove();
-    }, [onClose]);
+    useBackButton(onClose);
 
-    // Unmounting also dismisses the modal, and must not close a sheet that opened meanwhile.
-    const handleDismiss = () => modalRef.current && onClose();
+    // The content stays on screen while it slides out. A second tap must not repeat its action
+    // then, and its dismissal must not close a sheet that opened meanwhile.
+    const isClosing = () => modalRef.current === null;
+    const handleDismiss = () => !isClosing() && onClose();
 
     return (
         <BottomSheetModal
             ref={modalRef}
             accessible={false}
             stackBehavior="push"
+            enableContentPanningGesture={isContentDraggable}
             topInset={insets.top + spacing.xxl}
             animationConfigs={ANIMATION}
             backdropComponent={Backdrop}
@@ -67,6 +71,8 @@ const OpenSheet = ({ title, message, onClose, children }) => {
                 <View
                     role="dialog"
                     aria-modal
+                    onAccessibilityEscape={onClose}
+                    onStartShouldSetResponderCapture={isClosing}
                     style={[
                         styles.content,
                         { paddingBottom: insets.bottom + spacing.lg },

@@ -1,10 +1,10 @@
 import ExternalLink from "lucide-react-native/icons/external-link";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import { openLink } from "../../Components/openLink";
 import Tile from "../../Components/Tile";
-import { showError } from "../../Components/toasts";
 import { useTheme } from "../../Config/theme";
 import { spacing } from "../../Config/tokens";
 
@@ -42,9 +42,7 @@ const AppPasswordSteps = ({ preset }) => {
                 variant="tonal"
                 icon={ExternalLink}
                 label="Open account settings"
-                onPress={() =>
-                    Linking.openURL(preset.accountUrl).catch(showError)
-                }
+                onPress={() => openLink(preset.accountUrl)}
             />
         </Card>
     );

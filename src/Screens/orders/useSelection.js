@@ -1,23 +1,15 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
-import { BackHandler } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { useBackButton } from "../../Components/useBackButton";
 
 /** The IDs that the user has selected in a list. Android's back button ends the selection. */
 export function useSelection() {
     const [selectedIds, setSelectedIds] = useState(null);
     const isActive = selectedIds !== null;
 
-    useFocusEffect(
-        useCallback(() => {
-            const subscription = isActive
-                ? BackHandler.addEventListener("hardwareBackPress", () => {
-                      setSelectedIds(null);
-                      return true;
-                  })
-                : null;
-            return () => subscription?.remove();
-        }, [isActive]),
-    );
+    const endSelection = () => setSelectedIds(null);
+
+    useBackButton(endSelection, useIsFocused() && isActive);
 
     const toggleId = id =>
         setSelectedIds(ids =>
@@ -31,6 +23,6 @@ export function useSelection() {
         ids: selectedIds ?? [],
         selectIds: setSelectedIds,
         toggleId,
-        endSelection: () => setSelectedIds(null),
+        endSelection,
     };
 }

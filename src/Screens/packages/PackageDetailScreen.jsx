@@ -1,5 +1,4 @@
 import ExternalLink from "lucide-react-native/icons/external-link";
-import { Linking } from "react-native";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
 import ButtonRow from "../../Components/ButtonRow";
@@ -7,10 +6,10 @@ import ItemIcon from "../../Components/ItemIcon";
 import ScreenBody from "../../Components/layout/ScreenBody";
 import ScreenLayout from "../../Components/layout/ScreenLayout";
 import ListRow from "../../Components/ListRow";
+import { openLink } from "../../Components/openLink";
 import PrivacyButton from "../../Components/privacy/PrivacyButton";
 import RowGroup from "../../Components/RowGroup";
 import Section from "../../Components/Section";
-import { showError } from "../../Components/toasts";
 import { useLocalQuery } from "../../Database/hooks";
 import { getPackageWithContents } from "../../Database/packages";
 import { getTrackingUrl } from "../../Domain/carriers";
@@ -77,9 +76,7 @@ const PackageDetailScreen = ({ route }) => {
                     variant="tonal"
                     icon={ExternalLink}
                     label={`Open ${parcel.carrier}`}
-                    onPress={() =>
-                        Linking.openURL(trackingUrl).catch(showError)
-                    }
+                    onPress={() => openLink(trackingUrl)}
                 />
             )}
             {isUndelivered && (

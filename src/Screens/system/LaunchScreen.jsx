@@ -7,6 +7,7 @@ const LaunchScreen = () => {
     const styles = useStyles();
     return (
         <View
+            accessible
             role="progressbar"
             aria-label="Opening Flipcrate"
             style={styles.screen}

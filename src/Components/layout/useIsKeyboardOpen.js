@@ -1,0 +1,23 @@
+import { useEffect, useState } from "react";
+import { Keyboard, Platform } from "react-native";
+
+// Android has no "will" events.
+const [SHOW_EVENT, HIDE_EVENT] =
+    Platform.OS === "ios"
+        ? ["keyboardWillShow", "keyboardWillHide"]
+        : ["keyboardDidShow", "keyboardDidHide"];
+
+export function useIsKeyboardOpen() {
+    const [isOpen, setIsOpen] = useState(false);
+
+    useEffect(() => {
+        const subscriptions = [
+            Keyboard.addListener(SHOW_EVENT, () => setIsOpen(true)),
+            Keyboard.addListener(HIDE_EVENT, () => setIsOpen(false)),
+        ];
+        return () =>
+            subscriptions.forEach(subscription => subscription.remove());
+    }, []);
+
+    return isOpen;
+}

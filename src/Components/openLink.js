@@ -1,0 +1,6 @@
+import { Linking } from "react-native";
+import { showError } from "./toasts";
+
+export function openLink(url) {
+    Linking.openURL(url).catch(showError);
+}
