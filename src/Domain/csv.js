@@ -39,20 +39,21 @@ export function createCsvWriter(columns, defaultFields = {}) {
         Papa.unparse([Object.values(columns).map(([heading]) => heading)]),
     ];
 
-    function formatLine(row) {
-        const cells = columnEntries.map(([name, [, format]]) => {
+    function formatCells(row) {
+        return columnEntries.map(([name, [, format]]) => {
             const value = row[name] ?? defaultFields[name] ?? null;
             return value === null ? "" : CELL_FORMATS[format](value);
         });
-        return Papa.unparse([cells]);
     }
 
     return {
         addRows(rows) {
             if (rows.length > 0) {
-                chunks.push(rows.map(formatLine).join(LINE_END));
+                const lines = Papa.unparse(rows.map(formatCells));
+                // Unlike +, join makes a flat copy, so the strings of the cells can be collected.
+                chunks.push([LINE_END, lines].join(""));
             }
         },
-        getContent: () => BYTE_ORDER_MARK + chunks.join(LINE_END),
+        getContent: () => BYTE_ORDER_MARK + chunks.join(""),
     };
 }

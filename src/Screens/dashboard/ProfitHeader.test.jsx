@@ -7,11 +7,16 @@ import { pressButton, renderApp } from "../../../test/renderApp";
 const findHeader = () =>
     screen.findByRole("button", { name: /November profit/ });
 
-test("a new team’s profit is 0, and opens Profit", async () => {
+test("a new team’s profit is 0", async () => {
     await renderApp();
+
     expect(await findHeader()).toHaveTextContent(
         /\$0\.00Your first sale will show here/,
     );
+});
+
+test("the header opens Profit", async () => {
+    await renderApp();
 
     await pressButton(/November profit/);
 

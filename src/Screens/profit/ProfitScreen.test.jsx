@@ -3,6 +3,7 @@ import { buildExpense } from "../../../test/factories/expenses";
 import { buildLot } from "../../../test/factories/inventory";
 import { buildSale } from "../../../test/factories/sales";
 import { flushUpdates, pressButton, renderApp } from "../../../test/renderApp";
+import { PAGE_SIZE } from "../../Database/rows";
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const ROWS = {
@@ -68,24 +69,23 @@ test("sales that need a cost are counted, and open on the Sales Board", async ()
     ).toBeChecked();
 });
 
-test("all items can be sorted, and each opens its product", async () => {
-    await openProfit({
-        inventoryItems: [
-            buildLot(),
-            buildLot({ id: "lot-2", title: "Kobe 6", unitCost: 90_00 }),
-        ],
-        sales: [
-            buildSale(),
-            buildSale({ id: "sale-2", inventoryItemId: "lot-2" }),
-        ],
-    });
-
+test("sorting all items by least profit reaches a loss beyond the first page, which opens", async () => {
+    const inventoryItems = [
+        buildLot({ id: "lot-kobe", title: "Kobe 6", unitCost: 90_00 }),
+        ...Array.from({ length: 2 * PAGE_SIZE }, (_, index) =>
+            buildLot({ id: `lot-${index}`, title: `Item ${index}` }),
+        ),
+    ];
+    const sales = inventoryItems.map(({ id }) =>
+        buildSale({ id: `sale-${id}`, inventoryItemId: id }),
+    );
+    await openProfit({ inventoryItems, sales });
     await pressButton("See all");
-    await pressButton("Least profit", "radio");
-    await flushUpdates();
-    expect(screen.getByRole("radio", { name: "Least profit" })).toBeChecked();
+    expect(screen.queryByText("Kobe 6")).toBeNull();
 
+    await pressButton("Least profit", "radio");
     await pressButton(/^Kobe 6/);
+
     expect(
         await screen.findByRole("button", { name: "Mark sold" }),
     ).toBeOnTheScreen();

@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildInbox } from "../../../test/factories/inboxes";
 import { buildLot } from "../../../test/factories/inventory";
 import { buildOrder, buildRefundEmail } from "../../../test/factories/orders";
 import { buildSale } from "../../../test/factories/sales";
 import { pressButton, renderApp } from "../../../test/renderApp";
 import { navigationRef } from "../../Routes/navigation";
+import { useSyncStore } from "../../stores/syncStore";
 
 const UNCOSTED_ROWS = {
     inventoryItems: [buildLot({ unitCost: null })],
@@ -81,6 +82,15 @@ test.each([
         expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
     },
 );
+
+test("edits that couldn’t be saved are listed, and open", async () => {
+    await renderApp({ route: "Taxes", rows: { inventoryItems: [buildLot()] } });
+    act(() => useSyncStore.setState({ rejectedCount: 2 }));
+
+    await pressButton("2 edits couldn’t be saved");
+
+    expect(navigationRef.getCurrentRoute().name).toBe("RejectedEdits");
+});
 
 test("a helper is told to ask the owner about an inbox", async () => {
     await renderApp({
