@@ -4,12 +4,20 @@ import { tables } from "../Database/tables";
 import { getCurrentInstant } from "../Domain/dates";
 import { storeServerRows } from "./serverRows";
 
-/** Fetches the next page, stores it together with its cursor, and returns it. */
-export async function pullPage({ database, apiClient, teamId }) {
+/**
+ * Fetches the next page, stores it together with its cursor, and returns it. The page after it
+ * downloads meanwhile, for the call that receives this one as `previousPage`.
+ */
+export async function pullPage({ database, apiClient, teamId }, previousPage) {
+    const fetchAfter = cursor => fetchPage(apiClient, { teamId, cursor });
     const [{ cursor }] = await database.execute("SELECT cursor FROM syncState");
-    const page = await fetchPage(apiClient, { teamId, cursor });
+    const page = (await previousPage?.prefetch) ?? (await fetchAfter(cursor));
+    // The next call repeats a failed prefetch, and reports the error.
+    const prefetch = page.hasMore
+        ? fetchAfter(page.cursor).catch(() => null)
+        : null;
     await database.runTransaction(transaction => storePage(transaction, page));
-    return page;
+    return { ...page, prefetch };
 }
 
 async function storePage(transaction, page) {

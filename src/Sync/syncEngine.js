@@ -40,9 +40,9 @@ export function createSyncEngine({
     }
 
     async function pullChanges() {
-        let hasMore = true;
-        while (!isStopped && hasMore) {
-            const page = await pullPage(context);
+        let page = null;
+        while (!isStopped && (page === null || page.hasMore)) {
+            page = await pullPage(context, page);
             const status = await readSyncStatus(database);
             notifyListener("onStatusChange", {
                 ...status,
@@ -53,7 +53,6 @@ export function createSyncEngine({
                 notifyListener("onRowsChange");
             }
             notifyListener("onMembership", page.membership);
-            hasMore = page.hasMore;
         }
     }
 

@@ -66,6 +66,20 @@ describe("pull", () => {
         expect(await listLabels(device.database)).toEqual(["Garage", "Office"]);
     });
 
+    test("requests the next page before the caller asks for it, and only once", async () => {
+        const handlePull = jest.fn(({ params }) =>
+            params.since ? buildPage() : firstPage,
+        );
+        const device = await createDevice({ "GET /sync": handlePull });
+
+        const page = await pullPage(device);
+        await page.prefetch;
+        expect(handlePull).toHaveBeenCalledTimes(2);
+
+        await pullPage(device, page);
+        expect(handlePull).toHaveBeenCalledTimes(2);
+    });
+
     test("is incomplete until the last page", async () => {
         const device = await createDevice({ "GET /sync": () => firstPage });
 

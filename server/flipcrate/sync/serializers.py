@@ -1,6 +1,6 @@
 """The base of every synced entity's serializer."""
 
-from datetime import date
+from datetime import UTC, date
 from typing import Any, cast
 
 from django.db.models import DateField, DateTimeField, QuerySet
@@ -36,6 +36,10 @@ class BoundedDateField(serializers.DateField):
 
 class BoundedDateTimeField(serializers.DateTimeField):
     default_validators = [validate_year]
+
+    def __init__(self, **options: Any) -> None:
+        # Otherwise DRF looks up the current time zone for every value of a page.
+        super().__init__(default_timezone=UTC, **options)
 
 
 class SyncedSerializer(CamelCaseModelSerializer):

@@ -2,12 +2,20 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
 
 from flipcrate.sync.broadcast import notify_team
 from flipcrate.sync.change_set import ChangeSet, current_change_set
 from flipcrate.sync.models import Change
 from flipcrate.teams.models import Team
+
+# One write can change 50,000 rows, for which bulk_create holds the team lock three times as long.
+UPSERT_CHANGES = f"""
+    INSERT INTO {Change._meta.db_table} (team_id, version, model_label, row_id)
+    SELECT %s, %s + position, model_label, row_id
+    FROM unnest(%s::text[], %s::uuid[]) WITH ORDINALITY AS row_keys (model_label, row_id, position)
+    ON CONFLICT (team_id, model_label, row_id) DO UPDATE SET version = excluded.version
+"""
 
 
 @contextmanager
@@ -46,15 +54,7 @@ def write_change_log(*, change_set: ChangeSet, last_version: int) -> None:
     team_exists = Team.objects.filter(id=team_id).update(sync_version=next_version)
     if not team_exists:
         return
-    changes = [
-        Change(team_id=team_id, model_label=model_label, row_id=row_id, version=version)
-        for version, (model_label, row_id) in enumerate(change_set.row_keys, last_version + 1)
-    ]
-    Change.objects.bulk_create(
-        changes,
-        batch_size=5000,
-        update_conflicts=True,
-        unique_fields=["team", "model_label", "row_id"],
-        update_fields=["version"],
-    )
+    model_labels, row_ids = map(list, zip(*change_set.row_keys, strict=True))
+    with connection.cursor() as cursor:
+        cursor.execute(UPSERT_CHANGES, [team_id, last_version, model_labels, row_ids])
     notify_team(team_id)
