@@ -1,6 +1,7 @@
 // A device is the app's API client, sync engine and SQLite database, running in Node.
 import axios from "axios";
 import { Agent } from "node:http";
+import { setImmediate } from "node:timers/promises";
 import WebSocket from "ws";
 import { acceptInvitation } from "../../src/Api/account";
 import { createApiClient } from "../../src/Api/client";
@@ -54,7 +55,13 @@ export async function openDevice(
 ) {
     const { apiUrl, teamId, tokens } = login;
     const connection = openTestConnection(databasePath);
-    const database = createDatabase(connection);
+    const database = createDatabase({
+        async execute(sql, parameters) {
+            // On a phone SQLite has its own thread, so other events run between statements.
+            await setImmediate();
+            return connection.execute(sql, parameters);
+        },
+    });
     await migrateDatabase(database, migrations);
     const apiClient = createLoginClient(login, httpAdapter);
     const { synchronize, runEdit, stop } = createSyncEngine({
@@ -82,7 +89,7 @@ export async function openDevice(
             });
         },
 
-        /** Like the end of the app's process: a response that is still in flight is never stored. */
+        /** Like the end of the app's process: an open transaction and a response in flight are lost. */
         async terminate() {
             stop();
             disconnectSocket?.();
