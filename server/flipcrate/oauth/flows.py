@@ -7,7 +7,7 @@ sends the consent URL to someone else, nor an app that intercepts the deep link,
 
 import hashlib
 import secrets
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 
 from django.conf import settings
@@ -41,7 +41,7 @@ class FlowRequest:
 @dataclass(frozen=True)
 class StartedFlow:
     authorization_url: str
-    flow_secret: str
+    flow_secret: str = field(repr=False)
 
 
 class ExpiredFlowError(RequestError):

@@ -1,6 +1,6 @@
 """Signing in with a Google or Microsoft account."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from django.core import signing
 from django.db import transaction
@@ -17,7 +17,7 @@ IDENTITY_TOKEN_SALT = "pending-identity"
 class PendingIdentity:
     """An account whose email address our emailed code must prove. `email` is a suggestion."""
 
-    identity_token: str
+    identity_token: str = field(repr=False)
     email: str
 
 

@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from flipcrate.api.errors import RequestError, UnavailableError
 from flipcrate.inboxes.limits import apply_inbox_limit
+from flipcrate.logs import describe_error
 from flipcrate.sync.transactions import lock_team
 from flipcrate.teams.members import resend_members
 from flipcrate.teams.models import Plan, PlanPeriod, Subscription, Team
@@ -83,6 +84,12 @@ def renew_subscription(subscription: Subscription) -> None:
         entitlement = fetch_entitlement(subscription.receipt)
     except StoreUnreachableError:
         logger.warning("The store is unreachable: team_id=%s", subscription.team_id)
+        return
+    except Exception as error:
+        # One receipt must not keep the other teams from renewing.
+        logger.error(
+            "Renewal of team_id=%s failed with %s", subscription.team_id, describe_error(error)
+        )
         return
     if entitlement is None:
         return

@@ -143,6 +143,17 @@ def test_renewal_after_a_store_outage_restores_the_plan(owner, time_machine):
     assert read_plan(owner.team) == Plan.PRO
 
 
+def test_backend_defect_does_not_stop_downgrades(team, owner, time_machine):
+    post_receipt(owner)
+    time_machine.move_to(EXPIRES_AT)
+
+    with patch_store(side_effect=KeyError):
+        refresh_plans()
+
+    team.refresh_from_db()
+    assert team.plan == Plan.FREE
+
+
 def test_paid_feature_is_refused_from_the_expiry(db, time_machine):
     team = TeamFactory(plan=Plan.BASIC, plan_expires_at=EXPIRES_AT)
     check_paid_plan(team=team, feature_name="shipping labels")

@@ -1,6 +1,6 @@
 """What the consent flows need from a provider."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import Enum, auto
 from typing import Any, Protocol
 
@@ -25,7 +25,7 @@ class AuthorizationRequest:
 @dataclass(frozen=True)
 class Authorization:
     url: str
-    context: dict[str, Any]
+    context: dict[str, Any] = field(repr=False)
 
 
 @dataclass(frozen=True)
@@ -40,7 +40,7 @@ class IdentityClaims:
 class MailGrant:
     provider: Provider
     address: str
-    serialized_tokens: str
+    serialized_tokens: str = field(repr=False)
 
 
 class OAuthClient(Protocol):
