@@ -7,16 +7,26 @@ from django.utils import timezone
 from dev.mail.compose import FakeEmail, FakeItem, compose_message
 from dev.mail.mailbox import FAKE_IMAP_HOST
 from dev.models import FakeMessage
+from flipcrate.inboxes import scheduling
 from flipcrate.inboxes.linking import link_inbox
 from flipcrate.inboxes.mailboxes.base import MailboxAccount
 from flipcrate.inboxes.models import Provider
+from flipcrate.inboxes.scanning import messages
 from flipcrate.inboxes.scanning.runs import scan_until_done
 from flipcrate.inboxes.scheduling import request_scans
+from flipcrate.parsing.results import PARSER_VERSION
 
 ADDRESS = "jordan@example.com"
 FAKE_ACCOUNT = MailboxAccount(
     address=ADDRESS, secret="app-password", imap_host=FAKE_IMAP_HOST, imap_port=993
 )
+IMAP_FORM = {
+    "provider": "imap",
+    "address": ADDRESS,
+    "imapHost": FAKE_IMAP_HOST,
+    "password": "app-password",
+}
+DMARC_FAILED = {"Authentication-Results": "mx.example.com; dmarc=fail header.from=target.com"}
 FIRST_ORDER_NUMBER = 102003004005000
 
 
@@ -78,3 +88,8 @@ def scan_inbox(inbox):
 
 def list_order_indexes(team):
     return sorted(int(order.order_number) - FIRST_ORDER_NUMBER for order in team.orders.all())
+
+
+def increment_parser_version(monkeypatch):
+    for module in (messages, scheduling):
+        monkeypatch.setattr(module, "PARSER_VERSION", PARSER_VERSION + 1)

@@ -3,6 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
+from flipcrate.inboxes.services import remove_inbox
 from flipcrate.orders.ingestion import apply_source_emails
 from flipcrate.parsing.results import (
     EmailKind,
@@ -64,7 +65,9 @@ def build_shipping(
         EmailKind.DELIVERY if status == "delivered" else EmailKind.SHIPPING,
         day=day,
         order={"items": items, **(order or {})},
-        shipments=tuple(ParsedShipment(tracking_number=each, carrier="UPS") for each in numbers),
+        shipments=tuple(
+            ParsedShipment(tracking_number=number, carrier="UPS") for number in numbers
+        ),
         event=ParsedEvent(status=TrackingStatus(status)),
         **fields,
     )
@@ -90,6 +93,10 @@ def build_refund(*items, day=9, **order):
 
 def create_inbox(team, *, linked_on_day=-1):
     return InboxFactory(team=team, created_at=get_time(linked_on_day))
+
+
+def unlink_inbox(inbox, *, delete_orders=True):
+    remove_inbox(team=inbox.team, inbox_id=inbox.id, delete_orders=delete_orders)
 
 
 def scan_emails(team, *parsed_emails, inbox=None, **fields):

@@ -56,6 +56,7 @@ export function buildSourceEmail(fields) {
         orderIds: ["order-1"],
         reviewState: "accepted",
         reviewReason: null,
+        readError: "",
         refundAmount: null,
         refundItems: [],
         ...fields,

@@ -4,7 +4,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 
 from flipcrate.accounts.codes import redeem_sign_in_code, send_sign_in_code
 from flipcrate.accounts.serializers import (
@@ -19,7 +18,7 @@ from flipcrate.accounts.serializers import (
 from flipcrate.accounts.services import delete_account, rename_user
 from flipcrate.accounts.sessions import end_session, rotate_tokens, start_session
 from flipcrate.api.serializers import validate_input
-from flipcrate.api.views import PublicView, UserRequest, UserView
+from flipcrate.api.views import PublicView, UserRequest, UserView, get_client_address
 from flipcrate.teams.invitations import accept_invitation
 from flipcrate.teams.members import leave_team
 from flipcrate.teams.serializers import CreateTeamSerializer
@@ -31,7 +30,7 @@ class SendCodeView(PublicView):
     def post(self, request: Request) -> Response:
         """Email a one-time sign-in code."""
         fields = validate_input(SendCodeSerializer, request.data)
-        send_sign_in_code(email=fields["email"], client_address=BaseThrottle().get_ident(request))
+        send_sign_in_code(email=fields["email"], client_address=get_client_address(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

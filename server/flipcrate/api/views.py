@@ -4,6 +4,7 @@ from typing import ClassVar
 
 from rest_framework.permissions import AllowAny, IsAuthenticated
 from rest_framework.request import Request
+from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
 from flipcrate.accounts.models import User
@@ -35,3 +36,12 @@ class TeamView(APIView):
     """Needs one of `allowed_roles` in the X-Team-Id team. Handlers receive a TeamRequest."""
 
     allowed_roles: ClassVar[tuple[Role, ...]] = ()
+
+
+class OwnerView(TeamView):
+    allowed_roles = (Role.OWNER,)
+
+
+def get_client_address(request: Request) -> str:
+    """Return the IP address behind the PROXY_COUNT reverse proxies."""
+    return BaseThrottle().get_ident(request)

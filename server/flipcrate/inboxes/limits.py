@@ -2,6 +2,7 @@
 
 from flipcrate.inboxes.models import SCANNABLE_STATUSES, Inbox
 from flipcrate.inboxes.scheduling import start_scanning, stop_scanning
+from flipcrate.inboxes.selectors import filter_linked_inboxes
 from flipcrate.sync.transactions import lock_team
 from flipcrate.teams.models import Team
 from flipcrate.teams.plans import PLAN_LIMITS, check_inbox_limit, get_current_plan
@@ -26,4 +27,4 @@ def apply_inbox_limit(*, team: Team) -> None:
 
 
 def list_oldest_first(team: Team) -> list[Inbox]:
-    return list(team.inboxes.order_by("created_at", "id"))
+    return list(filter_linked_inboxes(team.id).order_by("created_at", "id"))

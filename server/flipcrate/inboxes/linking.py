@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from dataclasses import replace
 
 from flipcrate.api.errors import RequestError
+from flipcrate.inboxes.attempts import limit_failed_attempts
 from flipcrate.inboxes.credentials import create_credential
 from flipcrate.inboxes.limits import check_plan_covers
 from flipcrate.inboxes.mailboxes.backends import open_account_mailbox
@@ -13,13 +14,21 @@ from flipcrate.inboxes.models import Inbox, Provider, ScanState
 from flipcrate.inboxes.scanning.leases import release_lease
 from flipcrate.inboxes.scanning.senders import get_learned_senders
 from flipcrate.inboxes.scheduling import start_scanning
+from flipcrate.inboxes.selectors import filter_linked_inboxes
 from flipcrate.parsing.results import PARSER_VERSION
 from flipcrate.sync.transactions import lock_team
 from flipcrate.teams.models import Team
 
 
 def link_imap_inbox(
-    *, team: Team, provider: str, address: str, password: str, imap_host: str, imap_port: int
+    *,
+    team: Team,
+    client_address: str,
+    provider: str,
+    address: str,
+    password: str,
+    imap_host: str,
+    imap_port: int,
 ) -> Inbox:
     """Test the connection, then link the inbox."""
     check_plan_covers(team=team, inbox=find_inbox(team=team, address=address, imap_host=imap_host))
@@ -27,7 +36,8 @@ def link_imap_inbox(
         address=address, secret=password, imap_host=imap_host, imap_port=imap_port
     )
     try:
-        accepted_password = find_accepted_password(account)
+        with limit_failed_attempts(team=team, client_address=client_address):
+            accepted_password = find_accepted_password(account)
     except MailboxError as error:
         raise RequestError(str(error), code=error.code, field=error.field) from error
     return link_inbox(
@@ -88,7 +98,7 @@ def link_inbox(
 
 def find_inbox(*, team: Team, address: str, imap_host: str) -> Inbox | None:
     """An email address identifies a mailbox anywhere; a plain user name only on its host."""
-    inboxes = team.inboxes.filter(address__iexact=address)
+    inboxes = filter_linked_inboxes(team.id).filter(address__iexact=address)
     return (inboxes if "@" in address else inboxes.filter(imap_host=imap_host)).first()
 
 

@@ -1,11 +1,11 @@
 from datetime import datetime, timedelta
+from functools import cached_property
 from uuid import uuid4
 
 import msgspec
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
-from django.utils.functional import cached_property
 
 from flipcrate.parsing.results import EmailKind, ParsedEmail
 from flipcrate.sync.models import SyncedModel
@@ -41,6 +41,11 @@ class ReviewState(models.TextChoices):
     # Its sender is unverified, so it waits in Review and changes nothing.
     HELD = "held"
     DISMISSED = "dismissed"
+
+
+class ReadError(models.TextChoices):
+    TOO_LARGE = "too_large", "This email is over 25 MB, which is too large for us to read."
+    UNAVAILABLE = "unavailable", "The mail server didn’t send this email. Rescan to try again."
 
 
 # Selects the source emails that create an order or add to one.
@@ -82,12 +87,17 @@ class Inbox(SyncedModel):
     scan_read_count = models.PositiveIntegerField(default=0)
     scan_total_count = models.PositiveIntegerField(default=0)
     is_paused_by_plan = models.BooleanField(default=False)
+    # A removed inbox is hidden, and remains only until its emails are detached or deleted.
+    is_removed = models.BooleanField(default=False)
+    deletes_orders = models.BooleanField(default=False)
 
     class Meta:
         default_related_name = "inboxes"
         constraints = [
             models.UniqueConstraint(
-                fields=["team", "address", "imap_host"], name="unique_inbox_address"
+                fields=["team", "address", "imap_host"],
+                condition=models.Q(is_removed=False),
+                name="unique_inbox_address",
             )
         ]
 
@@ -95,6 +105,14 @@ class Inbox(SyncedModel):
         """Forget an unusable cursor, and queue the mail since the last scan as a backfill."""
         self.update_fields(cursor="")
         self.backfills.create(since=(self.last_scan_at or self.created_at) - DELIVERY_MARGIN)
+
+
+class ConnectionAttempt(models.Model):
+    """A failed or running IMAP connection test. The rows of the last hour are the rate limit."""
+
+    team = models.ForeignKey(Team, null=True, on_delete=models.SET_NULL, related_name="+")
+    client_address = models.TextField(db_index=True)
+    created_at = models.DateTimeField(default=timezone.now)
 
 
 class ScanState(models.Model):
@@ -141,6 +159,8 @@ class SourceEmail(SyncedModel):
     )
     parse_result = models.JSONField()
     parser_version = models.PositiveIntegerField()
+    # Why only the headers were read. Empty if the body was read too.
+    read_error = models.CharField(max_length=20, choices=ReadError, blank=True)
     review_state = models.CharField(
         max_length=20, choices=ReviewState, default=ReviewState.ACCEPTED
     )

@@ -5,11 +5,11 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db import transaction
-from django.shortcuts import get_object_or_404
 
 from flipcrate.api.errors import RequestError
 from flipcrate.inboxes.models import SCANNABLE_STATUSES, Inbox, InboxStatus, ScanState
 from flipcrate.inboxes.scanning.leases import release_lease
+from flipcrate.inboxes.selectors import get_inbox
 from flipcrate.inboxes.tasks import scan_all_mail, scan_new_mail
 from flipcrate.parsing.results import PARSER_VERSION
 from flipcrate.sync.transactions import lock_team
@@ -31,7 +31,7 @@ def request_scans(*, team_id: UUID, inboxes: list[Inbox]) -> None:
 def rescan_inbox(*, team: Team, inbox_id: UUID, since: date | None = None) -> Inbox:
     """Scan at the user's request. `since` extends the scanned period into the past."""
     with lock_team(team.id):
-        inbox = get_object_or_404(team.inboxes, id=inbox_id)
+        inbox = get_inbox(team_id=team.id, inbox_id=inbox_id)
         if inbox.status == InboxStatus.PAUSED:
             raise RequestError("Resume this inbox to scan it.", code="inbox_paused")
         if inbox.status == InboxStatus.REVOKED:

@@ -5,7 +5,7 @@ from rest_framework import status
 from rest_framework.response import Response
 
 from flipcrate.api.serializers import validate_input
-from flipcrate.api.views import TeamRequest, TeamView
+from flipcrate.api.views import OwnerView, TeamRequest, get_client_address
 from flipcrate.inboxes.linking import link_imap_inbox
 from flipcrate.inboxes.scheduling import rescan_all_inboxes, rescan_inbox
 from flipcrate.inboxes.serializers import (
@@ -15,23 +15,20 @@ from flipcrate.inboxes.serializers import (
     ScanInboxSerializer,
 )
 from flipcrate.inboxes.services import pause_inbox, remove_inbox, resume_inbox
-from flipcrate.teams.models import Role
 
 
-class InboxesView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class InboxesView(OwnerView):
     @extend_schema(request=LinkImapInboxSerializer, responses={201: InboxSerializer})
     def post(self, request: TeamRequest) -> Response:
         """Test an IMAP connection, link or reconnect its inbox, and start a scan."""
         fields = validate_input(LinkImapInboxSerializer, request.data)
-        inbox = link_imap_inbox(team=request.member.team, **fields)
+        inbox = link_imap_inbox(
+            team=request.member.team, client_address=get_client_address(request), **fields
+        )
         return Response(InboxSerializer(inbox).data, status=status.HTTP_201_CREATED)
 
 
-class InboxView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class InboxView(OwnerView):
     @extend_schema(parameters=[RemoveInboxSerializer], responses={204: None})
     def delete(self, request: TeamRequest, inbox_id: UUID) -> Response:
         """Remove an inbox and its credential, keeping or deleting its orders."""
@@ -40,9 +37,7 @@ class InboxView(TeamView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class ScanAllInboxesView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class ScanAllInboxesView(OwnerView):
     @extend_schema(operation_id="inboxes_scan_all_create", request=None, responses={204: None})
     def post(self, request: TeamRequest) -> Response:
         """Scan every inbox that is neither paused nor revoked."""
@@ -50,9 +45,7 @@ class ScanAllInboxesView(TeamView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class ScanInboxView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class ScanInboxView(OwnerView):
     @extend_schema(request=ScanInboxSerializer, responses=InboxSerializer)
     def post(self, request: TeamRequest, inbox_id: UUID) -> Response:
         """Scan an inbox now, and with `since` its older mail too."""
@@ -61,9 +54,7 @@ class ScanInboxView(TeamView):
         return Response(InboxSerializer(inbox).data)
 
 
-class PauseInboxView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class PauseInboxView(OwnerView):
     @extend_schema(request=None, responses=InboxSerializer)
     def post(self, request: TeamRequest, inbox_id: UUID) -> Response:
         """Stop reading an inbox until it is resumed."""
@@ -71,9 +62,7 @@ class PauseInboxView(TeamView):
         return Response(InboxSerializer(inbox).data)
 
 
-class ResumeInboxView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class ResumeInboxView(OwnerView):
     @extend_schema(request=None, responses=InboxSerializer)
     def post(self, request: TeamRequest, inbox_id: UUID) -> Response:
         """Resume a paused inbox, reading the mail that arrived meanwhile."""

@@ -14,6 +14,7 @@ from flipcrate.inboxes.mailboxes.base import Mailbox
 from flipcrate.inboxes.mailboxes.errors import CredentialRefusedError, MailboxError
 from flipcrate.inboxes.models import SCANNABLE_STATUSES, Inbox
 from flipcrate.inboxes.scheduling import request_scans
+from flipcrate.logs import describe_error
 
 logger = logging.getLogger(__name__)
 
@@ -48,8 +49,10 @@ class InboxWatcher(Thread):
                 logger.warning("Cannot watch inbox_id=%s: code=%s", self.inbox.id, error.code)
             except Inbox.DoesNotExist:
                 return
-            except Exception:
-                logger.exception("Watcher of inbox_id=%s failed", self.inbox.id)
+            except Exception as error:
+                logger.error(
+                    "Watcher of inbox_id=%s failed with %s", self.inbox.id, describe_error(error)
+                )
             if time.monotonic() - started_at > CHECK_INTERVAL_SECONDS:
                 retry_seconds = FIRST_RETRY_SECONDS
             self.stop_event.wait(retry_seconds)

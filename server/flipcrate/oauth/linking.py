@@ -2,19 +2,18 @@
 
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
-
 from flipcrate.api.errors import RequestError
 from flipcrate.inboxes.limits import check_plan_covers
 from flipcrate.inboxes.linking import link_inbox
 from flipcrate.inboxes.models import Inbox
+from flipcrate.inboxes.selectors import get_inbox
 from flipcrate.oauth.flows import CLIENTS, FlowRequest, StartedFlow, redeem_flow, start_flow
 from flipcrate.teams.models import Member
 
 
 def start_inbox_flow(*, request: FlowRequest, member: Member, inbox_id: UUID | None) -> StartedFlow:
     """Check the plan before asking for consent. `inbox_id` names an inbox to reconnect."""
-    inbox = get_object_or_404(member.team.inboxes, id=inbox_id) if inbox_id else None
+    inbox = get_inbox(team_id=member.team_id, inbox_id=inbox_id) if inbox_id else None
     check_plan_covers(team=member.team, inbox=inbox)
     return start_flow(
         request=request, member=member, expected_address=inbox.address if inbox else ""

@@ -8,11 +8,10 @@ from django.views.decorators.http import require_http_methods
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle
 
 from flipcrate.accounts.serializers import SessionSerializer
 from flipcrate.api.serializers import validate_input
-from flipcrate.api.views import PublicView, TeamRequest, TeamView
+from flipcrate.api.views import OwnerView, PublicView, TeamRequest, get_client_address
 from flipcrate.inboxes.serializers import InboxSerializer
 from flipcrate.oauth.flows import FlowRequest, record_callback, start_flow
 from flipcrate.oauth.linking import complete_inbox_flow, start_inbox_flow
@@ -28,7 +27,6 @@ from flipcrate.oauth.serializers import (
     VerifyIdentitySerializer,
 )
 from flipcrate.oauth.sign_in import complete_sign_in, verify_identity
-from flipcrate.teams.models import Role
 
 
 class StartSignInView(PublicView):
@@ -56,9 +54,7 @@ class VerifyIdentityView(PublicView):
         return Response(SessionSerializer(session).data)
 
 
-class StartInboxFlowView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class StartInboxFlowView(OwnerView):
     @extend_schema(request=StartInboxFlowSerializer, responses=StartedFlowSerializer)
     def post(self, request: TeamRequest) -> Response:
         """Start linking or reconnecting a Gmail or Outlook inbox."""
@@ -71,9 +67,7 @@ class StartInboxFlowView(TeamView):
         return Response(StartedFlowSerializer(started_flow).data)
 
 
-class CompleteInboxFlowView(TeamView):
-    allowed_roles = (Role.OWNER,)
-
+class CompleteInboxFlowView(OwnerView):
     @extend_schema(request=CompleteFlowSerializer, responses=InboxSerializer)
     def post(self, request: TeamRequest) -> Response:
         """Redeem the consent, link or reconnect its inbox, and start a scan."""
@@ -100,5 +94,5 @@ def build_flow_request(request: Request, provider: str) -> FlowRequest:
     return FlowRequest(
         provider=OAuthProvider(provider),
         redirect_uri=request.build_absolute_uri(reverse("oauth-callback", args=[provider])),
-        client_address=BaseThrottle().get_ident(request),
+        client_address=get_client_address(request),
     )

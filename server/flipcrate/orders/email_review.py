@@ -50,4 +50,5 @@ def is_irrelevant(source_email: SourceEmail) -> bool:
     if email.kind != EmailKind.UNKNOWN:
         return False
     subject = source_email.subject
-    return not ORDER_SUBJECT.search(subject) or bool(MARKETING_SUBJECT.search(subject))
+    could_be_order = source_email.read_error or ORDER_SUBJECT.search(subject)
+    return not could_be_order or bool(MARKETING_SUBJECT.search(subject))

@@ -99,6 +99,7 @@ class SourceEmailSerializer(SyncedSerializer):
     retailer = serializers.SerializerMethodField("get_retailer")
     order_number = serializers.SerializerMethodField("get_order_number")
     review_reason = serializers.SerializerMethodField("get_review_reason")
+    read_error = serializers.CharField(source="get_read_error_display", read_only=True)
     refund_amount = serializers.SerializerMethodField("get_refund_amount")
     refund_items = serializers.SerializerMethodField("list_refund_items")
 
@@ -112,6 +113,7 @@ class SourceEmailSerializer(SyncedSerializer):
             "order_number",
             "review_state",
             "review_reason",
+            "read_error",
             "refund_amount",
             "refund_items",
             *read_only_fields,

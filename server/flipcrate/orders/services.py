@@ -3,7 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from flipcrate.inboxes.models import Inbox, ReviewState, SourceEmail
+from django.db.models import QuerySet
+
+from flipcrate.inboxes.models import ReviewState, SourceEmail
 from flipcrate.inventory.models import InventoryItem
 from flipcrate.orders.deletion import delete_orders, filter_orders_without_emails
 from flipcrate.orders.ingestion import apply_source_emails
@@ -65,10 +67,8 @@ def delete_order(*, team: Team, order: Order) -> None:
     delete_orders(team=team, orders=team.orders.filter(id=order.id))
 
 
-def delete_inbox_orders(*, inbox: Inbox) -> None:
-    """Delete the emails of `inbox`, and the orders and packages that rest on them alone."""
-    team = inbox.team
-    emails = inbox.source_emails.all()
+def delete_source_emails(*, team: Team, emails: QuerySet[SourceEmail]) -> None:
+    """Delete `emails`, and the orders and packages that have no other email."""
     order_ids = set(team.orders.filter(source_emails__in=emails).values_list("id", flat=True))
     packages = team.packages.filter(events__source_email__in=emails)
     package_ids = set(packages.values_list("id", flat=True))

@@ -5,10 +5,9 @@ from rest_framework import status
 from rest_framework.response import Response
 
 from flipcrate.api.serializers import validate_input
-from flipcrate.api.views import TeamRequest, TeamView
+from flipcrate.api.views import OwnerView, TeamRequest
 from flipcrate.teams.invitations import invite_member
 from flipcrate.teams.members import change_role, remove_member
-from flipcrate.teams.models import Role
 from flipcrate.teams.serializers import (
     ChangeRoleSerializer,
     InviteMemberSerializer,
@@ -19,10 +18,6 @@ from flipcrate.teams.serializers import (
 )
 from flipcrate.teams.services import update_team
 from flipcrate.teams.subscriptions import redeem_receipt
-
-
-class OwnerView(TeamView):
-    allowed_roles = (Role.OWNER,)
 
 
 class CurrentTeamView(OwnerView):

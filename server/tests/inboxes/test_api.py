@@ -7,6 +7,7 @@ from tests.client import create_client, pull_rows
 from tests.factories.inboxes import InboxFactory
 from tests.mail import (
     ADDRESS,
+    IMAP_FORM,
     add_fake_messages,
     build_message,
     link_account,
@@ -18,12 +19,6 @@ from tests.mail import (
 # Tasks start after a real commit.
 pytestmark = pytest.mark.django_db(transaction=True)
 
-FORM = {
-    "provider": "imap",
-    "address": ADDRESS,
-    "imapHost": "imap.example.com",
-    "password": "app-password",
-}
 INBOX_ROUTES = [("post", "/scan"), ("post", "/pause"), ("post", "/resume"), ("delete", "")]
 
 
@@ -41,7 +36,7 @@ def inbox(team):
 def test_link_answers_with_the_inbox_and_scans_it(team, client):
     add_fake_messages(build_message())
 
-    response = client.post("/inboxes", FORM)
+    response = client.post("/inboxes", IMAP_FORM)
 
     assert response.status_code == 201
     assert (response.json()["status"], response.json()["isScanning"]) == ("connecting", True)
@@ -49,7 +44,7 @@ def test_link_answers_with_the_inbox_and_scans_it(team, client):
 
 
 def test_failed_connection_test_stores_nothing(team, client):
-    response = client.post("/inboxes", {**FORM, "password": "wrong"})
+    response = client.post("/inboxes", {**IMAP_FORM, "password": "wrong"})
 
     assert response.json()["code"] == "credential_refused"
     assert (team.inboxes.count(), team.credentials.count()) == (0, 0)
@@ -65,7 +60,7 @@ def test_failed_connection_test_stores_nothing(team, client):
     ],
 )
 def test_host_is_normalized(client, typed_host):
-    response = client.post("/inboxes", {**FORM, "imapHost": typed_host})
+    response = client.post("/inboxes", {**IMAP_FORM, "imapHost": typed_host})
 
     assert response.json()["imapHost"] == "imap.example.com"
 
@@ -85,7 +80,7 @@ def test_host_is_normalized(client, typed_host):
     ],
 )
 def test_invalid_input_names_its_field(client, field, value):
-    response = client.post("/inboxes", {**FORM, field: value})
+    response = client.post("/inboxes", {**IMAP_FORM, field: value})
 
     assert (response.json()["code"], list(response.json()["fields"])) == ("invalid", [field])
 
@@ -96,7 +91,7 @@ def test_linking_again_reconnects_a_revoked_inbox(team, client, inbox):
     fault.delete()
     add_fake_messages(build_message(1))
 
-    client.post("/inboxes", {**FORM, "address": " Jordan@Example.com", "password": "new"})
+    client.post("/inboxes", {**IMAP_FORM, "address": " Jordan@Example.com", "password": "new"})
 
     assert team.inboxes.get() == inbox
     assert team.inboxes.get().status == InboxStatus.ACTIVE
@@ -115,7 +110,7 @@ def test_reconnecting_to_another_server_loses_no_mail(team, inbox, imap_user, do
 def test_user_name_on_another_host_is_another_inbox(team, client):
     InboxFactory(team=team, address="orders", imap_host="mail.test")
 
-    client.post("/inboxes", {**FORM, "address": "orders"})
+    client.post("/inboxes", {**IMAP_FORM, "address": "orders"})
 
     assert team.inboxes.count() == 2
 

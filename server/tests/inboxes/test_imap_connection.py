@@ -158,3 +158,14 @@ def test_icloud_user_name_is_the_local_part():
 )
 def test_busy_server_differs_from_refused_password(error, expected):
     assert connection.is_temporary_error(error) is expected
+
+
+def test_sign_in_has_the_connect_timeout(owner, imap_user, settings, monkeypatch):
+    timeouts = []
+    monkeypatch.setattr(
+        connection, "sign_in", lambda client, account: timeouts.append(client.socket().gettimeout())
+    )
+
+    post_account(owner, imap_user.account)
+
+    assert timeouts == [settings.IMAP_CONNECT_TIMEOUT_SECONDS]

@@ -5,18 +5,19 @@ from unittest.mock import Mock
 import pytest
 from django.db import ProgrammingError
 
-from flipcrate.inboxes import scheduling
 from flipcrate.inboxes.models import InboxStatus, ReviewState
-from flipcrate.inboxes.scanning import messages, scanner, storage
+from flipcrate.inboxes.scanning import scanner, storage
 from flipcrate.inboxes.scheduling import rescan_inbox
 from flipcrate.parsing.results import PARSER_VERSION, EmailKind
 from flipcrate.sync.transactions import lock_team
 from tests.factories.inboxes import InboxFactory
 from tests.mail import (
     ADDRESS,
+    DMARC_FAILED,
     add_fake_messages,
     build_message,
     build_messages,
+    increment_parser_version,
     link_account,
     list_order_indexes,
     scan_inbox,
@@ -24,18 +25,12 @@ from tests.mail import (
 )
 
 DMARC_PASSED = {"Authentication-Results": "mx.example.com; dmarc=pass header.from=target.com"}
-DMARC_FAILED = {"Authentication-Results": "mx.example.com; dmarc=fail header.from=target.com"}
 UNLISTED_SENDER = {"From": "Corner Cards <maya@cornercards.com>"}
 VAGUE_HEADERS = {**UNLISTED_SENDER, "Subject": "Hello Jordan"}
 
 
 def list_kinds(team):
     return sorted(team.source_emails.values_list("parsed_kind", flat=True))
-
-
-def increment_parser_version(monkeypatch):
-    for module in (messages, scheduling, storage):
-        monkeypatch.setattr(module, "PARSER_VERSION", PARSER_VERSION + 1)
 
 
 def test_first_scan_covers_90_days(team):

@@ -3,9 +3,11 @@ from datetime import timedelta
 
 import pytest
 from django.http import HttpResponse, JsonResponse
+from django.utils import timezone
 
 from dev.models import FakeGrant, FakeMessage
 from dev.oauth.graph import build_error
+from flipcrate.inboxes.mailboxes.base import MessageSummary
 from flipcrate.inboxes.mailboxes.errors import CursorExpiredError, MailboxUnavailableError
 from tests.mailboxes.hosts import OutlookHost, list_subjects, read_new, read_past
 
@@ -129,3 +131,11 @@ def test_account_without_a_mailbox_names_the_cause(mailbox, transport):
 
     with pytest.raises(MailboxUnavailableError, match="no Outlook mailbox"):
         mailbox.read_current_cursor()
+
+
+def test_message_without_a_mime_form_is_skipped(mailbox, transport, sleep_durations):
+    error = build_error(status=500, code="ErrorMimeContentConversionFailed")
+    transport.answer_next("$value", *[error] * 5)
+    message = MessageSummary(key="1", received_at=timezone.now(), raw_headers=b"")
+
+    assert list(mailbox.read_bodies([message])) == []

@@ -1,7 +1,5 @@
 import pytest
 
-from flipcrate.orders.services import delete_inbox_orders
-from flipcrate.sync.transactions import lock_team
 from tests.factories.sales import SaleFactory
 from tests.order_mail import (
     BUNDLE,
@@ -18,14 +16,8 @@ from tests.order_mail import (
     create_inbox,
     list_lots,
     scan_emails,
+    unlink_inbox,
 )
-
-
-def remove_inbox(inbox, *, deletes_orders=True):
-    with lock_team(inbox.team_id):
-        if deletes_orders:
-            delete_inbox_orders(inbox=inbox)
-        inbox.delete()
 
 
 def count_rows(team):
@@ -103,7 +95,7 @@ def test_inbox_deletion_removes_its_emails_orders_packages_and_lots(team):
     notice = build_notice("in_transit", number=SECOND_NUMBER)
     scan_emails(team, build_confirmation(), build_shipping(), notice)
 
-    remove_inbox(team.inboxes.get())
+    unlink_inbox(team.inboxes.get())
 
     assert count_rows(team) == [0, 0, 0]
     assert not team.source_emails.exists()
@@ -114,7 +106,7 @@ def test_inbox_deletion_keeps_an_order_that_another_inbox_mentions(team):
     scan_emails(team, build_confirmation(), build_cancellation(), inbox=first_inbox)
     scan_emails(team, build_confirmation(), inbox=second_inbox)
 
-    remove_inbox(first_inbox)
+    unlink_inbox(first_inbox)
 
     order = team.orders.get()
     assert (order.inbox, order.status) == (second_inbox, "confirmed")
@@ -124,7 +116,7 @@ def test_orders_return_with_the_inbox_and_take_back_their_sold_lots(team):
     scan_emails(team, build_confirmation(), build_shipping())
     lot = team.inventory_items.get()
     SaleFactory(team=team, inventory_item=lot)
-    remove_inbox(team.inboxes.get())
+    unlink_inbox(team.inboxes.get())
 
     scan_emails(team, build_confirmation(), build_shipping())
 
@@ -135,7 +127,7 @@ def test_orders_return_with_the_inbox_and_take_back_their_sold_lots(team):
 def test_sold_lot_keeps_its_cost_when_its_order_returns_without_a_total(team):
     scan_emails(team, build_confirmation())
     SaleFactory(team=team, inventory_item=team.inventory_items.get())
-    remove_inbox(team.inboxes.get())
+    unlink_inbox(team.inboxes.get())
 
     scan_emails(team, build_shipping(ETB))
 
@@ -145,7 +137,7 @@ def test_sold_lot_keeps_its_cost_when_its_order_returns_without_a_total(team):
 def test_kept_orders_are_not_doubled_when_the_inbox_returns(team):
     emails = [build_confirmation(), build_shipping(numbers=[]), build_delivery()]
     scan_emails(team, *emails)
-    remove_inbox(team.inboxes.get(), deletes_orders=False)
+    unlink_inbox(team.inboxes.get(), delete_orders=False)
 
     scan_emails(team, *emails)
 

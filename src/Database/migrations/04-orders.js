@@ -106,6 +106,7 @@ export default [
         orderIds TEXT,
         reviewState TEXT,
         reviewReason TEXT,
+        readError TEXT,
         refundAmount INTEGER,
         refundItems TEXT,
         needsReview INTEGER

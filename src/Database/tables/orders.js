@@ -83,6 +83,7 @@ export const sourceEmailsTable = {
         orderIds: json,
         reviewState: scalar,
         reviewReason: scalar,
+        readError: scalar,
         refundAmount: amount,
         refundItems: json,
     },

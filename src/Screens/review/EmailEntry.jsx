@@ -77,7 +77,10 @@ export const UnreadableEmailEntry = ({ entry: email }) => (
         email={email}
         icon={MailQuestionMark}
         tone="neutral"
-        explanation="It looks like order mail, but we couldn’t make an order from it."
+        explanation={
+            email.readError ||
+            "It looks like order mail, but we couldn’t make an order from it."
+        }
         action={{
             label: "Start an order",
             onPress: () => openRoute("OrderForm", { sourceEmail: email }),

@@ -59,6 +59,16 @@ test("an order to check opens with its banner", async () => {
     expect(screen.getByText("Check this order")).toBeOnTheScreen();
 });
 
+test("an email that the server could not read says why", async () => {
+    const readError = "This email is over 25 MB.";
+
+    await openReview(
+        buildSourceEmail({ reviewReason: "not_understood", readError }),
+    );
+
+    expect(await screen.findByText(readError)).toBeOnTheScreen();
+});
+
 test("an order started from an email is prefilled and linked to it", async () => {
     const { database } = await openReview(
         buildSourceEmail({ reviewReason: "not_understood", orderIds: [] }),

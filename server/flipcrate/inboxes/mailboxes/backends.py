@@ -15,12 +15,13 @@ def open_account_mailbox(*, provider: str, account: MailboxAccount) -> closing[M
     return closing(import_string(settings.MAILBOX_BACKENDS[backend_name])(account))
 
 
-def open_mailbox(inbox: Inbox) -> closing[Mailbox]:
+def open_mailbox(inbox: Inbox, *, failure_count: int = 0) -> closing[Mailbox]:
     account = MailboxAccount(
         address=inbox.address,
         secret=decrypt_secret(inbox.credential_ref.ciphertext),
         save_secret=partial(update_secret, inbox.credential_ref_id),
         imap_host=inbox.imap_host,
         imap_port=inbox.imap_port,
+        failure_count=failure_count,
     )
     return open_account_mailbox(provider=inbox.provider, account=account)

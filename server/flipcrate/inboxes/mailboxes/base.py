@@ -20,6 +20,8 @@ class MailboxAccount:
     save_secret: Callable[[str], None] = discard_secret
     imap_host: str = ""
     imap_port: int | None = None
+    # How many scans in a row have failed.
+    failure_count: int = 0
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -28,7 +30,7 @@ class MessageSummary:
     key: str
     received_at: datetime
     # An RFC 5322 header block with at least the HEADER_NAMES that the message has.
-    raw_headers: bytes
+    raw_headers: bytes = field(repr=False)
     # 0 if the provider does not report it.
     byte_count: int = 0
     is_junk: bool = False
@@ -79,7 +81,7 @@ class Mailbox(ABC):
     def read_bodies(
         self, messages: Sequence[MessageSummary]
     ) -> Iterator[tuple[MessageSummary, bytes]]:
-        """Yield each of `messages`, all from one batch, with its MIME source. Skip deleted ones."""
+        """Yield `messages`, all from one batch, with their MIME source, unless gone or damaged."""
 
     @abstractmethod
     def has_new_messages(self, cursor: str) -> bool:

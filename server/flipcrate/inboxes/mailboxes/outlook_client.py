@@ -1,12 +1,12 @@
 """GET requests to Microsoft Graph, with token refresh and backoff."""
 
 import time
+from functools import cached_property
 from http import HTTPStatus
 from typing import Any
 from urllib.parse import quote, urlencode
 
 import requests
-from django.utils.functional import cached_property
 from msal import ConfidentialClientApplication, SerializableTokenCache
 from msal.exceptions import MsalServiceError
 
@@ -47,9 +47,10 @@ class GraphClient:
         return response.json()
 
     def fetch_content(self, url: str) -> bytes | None:
-        """Return None if the resource does not exist."""
+        """Return None if the resource does not exist, or is a message without a MIME form."""
         response = self.send_request(url)
-        if response.status_code == HTTPStatus.NOT_FOUND:
+        is_damaged = not response.ok and "ErrorMimeContentConversionFailed" in response.text
+        if response.status_code == HTTPStatus.NOT_FOUND or is_damaged:
             return None
         check_response(response)
         return response.content

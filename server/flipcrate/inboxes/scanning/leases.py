@@ -64,7 +64,7 @@ def acquire_lease(inbox_id: UUID) -> Lease | None:
     filter_due_scans().filter(inbox_id=inbox_id).update(
         lease_token=token, lease_expires_at=now + LEASE_DURATION, next_scan_at=now
     )
-    inboxes = Inbox.objects.select_related("credential_ref")
+    inboxes = Inbox.objects.select_related("credential_ref", "scan_state")
     inbox = inboxes.filter(id=inbox_id, scan_state__lease_token=token).first()
     return Lease(inbox=inbox, token=token, renewed_at=now) if inbox else None
 

@@ -1,13 +1,13 @@
 """Chooses the messages whose bodies a scan reads, and parses them."""
 
 import logging
-import traceback
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from hashlib import sha256
 
 from flipcrate.inboxes.mailboxes.base import MessageSummary
-from flipcrate.inboxes.models import MAX_MESSAGE_ID_LENGTH, Inbox
+from flipcrate.inboxes.models import MAX_MESSAGE_ID_LENGTH, Inbox, ReadError
+from flipcrate.logs import describe_error
 from flipcrate.parsing.candidates import is_candidate
 from flipcrate.parsing.headers import parse_headers
 from flipcrate.parsing.parser import parse_email
@@ -16,6 +16,8 @@ from flipcrate.parsing.results import PARSER_VERSION, EmailKind, ParsedEmail, Pa
 logger = logging.getLogger(__name__)
 
 MAX_MESSAGE_BYTES = 25 * 1024 * 1024
+# Older than every parser version, so a manual rescan reads the message again.
+RETRY_VERSION = 0
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -23,6 +25,8 @@ class ScannedEmail:
     message_id: str
     summary: MessageSummary
     parsed: ParsedEmail
+    parser_version: int
+    read_error: str = ""
 
 
 def select_candidates(
@@ -54,20 +58,25 @@ def parse_message(
 ) -> ScannedEmail:
     # A provider may omit or understate `message.byte_count`.
     if len(raw_message) > MAX_MESSAGE_BYTES:
-        return build_unknown_email(message=message, headers=headers)
+        return build_unread_email(message=message, headers=headers, error=ReadError.TOO_LARGE)
     return ScannedEmail(
         message_id=get_message_id(headers=headers, content=raw_message),
         summary=message,
         parsed=parse_email(raw_message, received_at=message.received_at),
+        parser_version=PARSER_VERSION,
     )
 
 
-def build_unknown_email(*, message: MessageSummary, headers: ParsedHeaders) -> ScannedEmail:
+def build_unread_email(
+    *, message: MessageSummary, headers: ParsedHeaders, error: ReadError
+) -> ScannedEmail:
     """Describe a message by its headers alone, so that the user sees what was not read."""
     return ScannedEmail(
         message_id=get_message_id(headers=headers, content=message.raw_headers),
         summary=message,
         parsed=ParsedEmail(kind=EmailKind.UNKNOWN, headers=headers),
+        parser_version=RETRY_VERSION if error == ReadError.UNAVAILABLE else PARSER_VERSION,
+        read_error=error,
     )
 
 
@@ -78,6 +87,4 @@ def get_message_id(*, headers: ParsedHeaders, content: bytes) -> str:
 
 
 def log_message_error(*, message: MessageSummary, error: Exception) -> None:
-    """Log the type and stack of `error`, but not its text, which can quote the mail."""
-    stack = "".join(traceback.format_tb(error.__traceback__))
-    logger.error("%s on message key=%r\n%s", type(error).__name__, message.key, stack)
+    logger.error("Reading message key=%r failed with %s", message.key, describe_error(error))

@@ -15,6 +15,7 @@ from flipcrate.inboxes.mailboxes.errors import CredentialRefusedError, MailboxEr
 from flipcrate.inboxes.models import InboxStatus, ScanState
 from flipcrate.inboxes.scanning.leases import Lease, LeaseLostError, acquire_lease, release_lease
 from flipcrate.inboxes.scanning.scanner import Scanner
+from flipcrate.logs import describe_error
 from flipcrate.teams.models import Team
 
 logger = logging.getLogger(__name__)
@@ -42,10 +43,10 @@ def run_scan(*, inbox_id: UUID, time_limit_seconds: float, reads_past_mail: bool
             record_revocation(lease=lease, message=str(error))
         except MailboxError as error:
             record_failure(lease=lease, message=str(error))
-        except Exception:
+        except Exception as error:
             # Raises again, before anything is logged, if the cause was a lost lease.
             record_failure(lease=lease, message=UNEXPECTED_ERROR_MESSAGE)
-            logger.exception("Scan of inbox_id=%s failed", inbox_id)
+            logger.error("Scan of inbox_id=%s failed with %s", inbox_id, describe_error(error))
         else:
             return record_success(lease)
     return False
@@ -60,7 +61,7 @@ def scan_until_done(inbox_id: UUID) -> None:
 
 
 def read_mailbox(*, lease: Lease, time_limit_seconds: float, reads_past_mail: bool) -> None:
-    with open_mailbox(lease.inbox) as mailbox:
+    with open_mailbox(lease.inbox, failure_count=lease.inbox.scan_state.failure_count) as mailbox:
         deadline = time.monotonic() + time_limit_seconds
         scanner = Scanner(lease=lease, mailbox=mailbox, deadline=deadline)
         scanner.read_new_mail()

@@ -8,12 +8,12 @@ from django.utils import timezone
 
 from flipcrate.inboxes.mailboxes.base import HeaderBatch, Mailbox, MessageQuery
 from flipcrate.inboxes.mailboxes.errors import CursorExpiredError
-from flipcrate.inboxes.models import Backfill, Inbox, InboxStatus, ScanState
+from flipcrate.inboxes.models import Backfill, Inbox, InboxStatus, ReadError, ScanState
 from flipcrate.inboxes.scanning.leases import Lease
 from flipcrate.inboxes.scanning.messages import (
     MAX_MESSAGE_BYTES,
     ScannedEmail,
-    build_unknown_email,
+    build_unread_email,
     parse_message,
     select_candidates,
 )
@@ -111,17 +111,18 @@ class Scanner:
         candidates = select_candidates(
             inbox=self.lease.inbox, messages=batch.messages, learned_senders=self.learned_senders
         )
-        readable_messages = []
-        for message, headers in candidates.items():
-            if message.byte_count > MAX_MESSAGE_BYTES:
-                yield build_unknown_email(message=message, headers=headers)
-            else:
-                readable_messages.append(message)
-        for message, raw_message in self.mailbox.read_bodies(readable_messages):
+        messages = [message for message in candidates if message.byte_count <= MAX_MESSAGE_BYTES]
+        unread_candidates = dict(candidates)
+        for message, raw_message in self.mailbox.read_bodies(messages):
             self.lease.renew_if_due()
+            unread_candidates.pop(message, None)
             yield parse_message(
                 message=message, headers=candidates[message], raw_message=raw_message
             )
+        for message, headers in unread_candidates.items():
+            is_too_large = message.byte_count > MAX_MESSAGE_BYTES
+            error = ReadError.TOO_LARGE if is_too_large else ReadError.UNAVAILABLE
+            yield build_unread_email(message=message, headers=headers, error=error)
 
     def is_past_deadline(self) -> bool:
         return time.monotonic() >= self.deadline

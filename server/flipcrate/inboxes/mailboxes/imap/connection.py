@@ -59,7 +59,10 @@ def open_client(account: MailboxAccount) -> IMAPClient:
         client = connect_to_host(host=account.imap_host, port=account.imap_port)
     try:
         with translate_session_errors():
+            # The connection test ends with the sign-in, and the app waits only 15 seconds for it.
+            client.socket().settimeout(settings.IMAP_CONNECT_TIMEOUT_SECONDS)
             sign_in(client=client, account=account)
+            client.socket().settimeout(settings.IMAP_READ_TIMEOUT_SECONDS)
     except Exception:
         close_client(client)
         raise

@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import partial
 from threading import Event
 
 import msgspec
@@ -26,6 +27,8 @@ from flipcrate.inboxes.mailboxes.imap.session import FolderStatus, ImapSession
 # Batches start small, so that the first order appears early, and double to save round trips.
 FIRST_BATCH_SIZE = 50
 MAX_BATCH_SIZE = 800
+# Up to this many failed scans, a dropped connection is attributed to the network, not to a message.
+MAX_TRANSIENT_FAILURE_COUNT = 2
 LATEST_DATETIME = datetime.max.replace(tzinfo=UTC)
 
 
@@ -57,7 +60,10 @@ class FolderBacklog:
 class ImapMailbox(Mailbox):
     def __init__(self, account: MailboxAccount) -> None:
         self.address = account.address
-        self.session = ImapSession(open_client(account))
+        is_stuck = account.failure_count > MAX_TRANSIENT_FAILURE_COUNT
+        self.session = ImapSession(
+            open_client(account), reopen_client=partial(open_client, account) if is_stuck else None
+        )
         self.watched_status: FolderStatus | None = None
 
     @translate_session_errors()

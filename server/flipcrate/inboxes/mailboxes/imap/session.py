@@ -2,14 +2,14 @@
 
 import logging
 import time
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from threading import Event
 from typing import Any, NamedTuple
 
 from imapclient import IMAPClient
 from imapclient.exceptions import IMAPClientAbortError, IMAPClientError
 
-from flipcrate.inboxes.mailboxes.imap.connection import is_temporary_error
+from flipcrate.inboxes.mailboxes.imap.connection import close_client, is_temporary_error
 from flipcrate.inboxes.mailboxes.imap.folders import INBOX, Folder, select_folders
 
 logger = logging.getLogger(__name__)
@@ -18,6 +18,7 @@ logger = logging.getLogger(__name__)
 DEFAULT_MESSAGE_LIMIT = 50_000
 # More refused messages than this in one FETCH mean a failing server, not damaged messages.
 MAX_SKIPPED_MESSAGE_COUNT = 3
+FETCH_ATTEMPT_COUNT = 2
 STOP_CHECK_SECONDS = 1
 
 FetchedItems = dict[bytes, Any]
@@ -30,8 +31,13 @@ class FolderStatus(NamedTuple):
 
 
 class ImapSession:
-    def __init__(self, client: IMAPClient) -> None:
+    """With `reopen_client`, a message on which the server disconnects counts as damaged."""
+
+    def __init__(
+        self, client: IMAPClient, *, reopen_client: Callable[[], IMAPClient] | None = None
+    ) -> None:
         self.client = client
+        self.reopen_client = reopen_client
         self.examined_name = ""
         self.uid_validities: dict[str, int] = {}
 
@@ -84,7 +90,7 @@ class ImapSession:
         if self.examined_name != folder_name and not self.examine_folder(folder_name):
             return {}
         try:
-            return self.client.fetch(uids, items)
+            return self.send_fetch(uids=uids, items=items)
         except IMAPClientError as error:
             if is_temporary_error(error):
                 raise
@@ -97,13 +103,29 @@ class ImapSession:
         skipped_count = 0
         for uid in uids:
             try:
-                messages.update(self.client.fetch([uid], items))
+                messages.update(self.send_fetch(uids=[uid], items=items))
             except IMAPClientError as error:
                 skipped_count += 1
                 if is_temporary_error(error) or skipped_count > MAX_SKIPPED_MESSAGE_COUNT:
                     raise
                 logger.warning("IMAP server %s refused to return uid=%d", self.client.host, uid)
         return messages
+
+    def send_fetch(self, *, uids: Sequence[int], items: list[str]) -> dict[int, FetchedItems]:
+        """With `reopen_client`, report a FETCH that ends every connection as refused."""
+        for _ in range(FETCH_ATTEMPT_COUNT):
+            try:
+                return self.client.fetch(uids, items)
+            except (IMAPClientAbortError, ConnectionError):
+                if self.reopen_client is None:
+                    raise
+                self.replace_client(self.reopen_client())
+        raise IMAPClientError(f"FETCH ended the connection {FETCH_ATTEMPT_COUNT} times")
+
+    def replace_client(self, client: IMAPClient) -> None:
+        close_client(self.client)
+        self.client = client
+        self.examine_folder(self.examined_name)
 
     def wait_for_arrival(self, *, timeout_seconds: float, stop_event: Event) -> None:
         """Hold IDLE until the examined folder grows, the timeout passes or `stop_event` is set."""
