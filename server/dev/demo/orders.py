@@ -27,7 +27,11 @@ CARRIER_STATES = {
 
 def seed_order_mail() -> None:
     """Fill the fake mailboxes. Run it before they are linked."""
-    messages = [(each.account, email) for each in list_purchases() for email in build_emails(each)]
+    messages = [
+        (purchase.account, email)
+        for purchase in list_purchases()
+        for email in build_emails(purchase)
+    ]
     for address, email in sorted(messages, key=lambda message: message[1].received_at):
         deliver_email(address=address, email=email)
 

@@ -4,7 +4,7 @@ import json
 from collections.abc import Awaitable, Callable
 from typing import Any
 
-from flipcrate.api.errors import RequestError, TooLargeError, build_error_body
+from flipcrate.api.errors import BodyTooLargeError, RequestError, build_error_body
 
 AsgiApplication = Callable[[Any, Any, Any], Awaitable[None]]
 
@@ -20,7 +20,7 @@ def limit_body_size(application: AsgiApplication) -> AsgiApplication:
         if b"transfer-encoding" in headers:
             await send_error(send, RequestError("A request body needs a Content-Length header."))
         elif int(headers.get(b"content-length", 0)) > MAX_BODY_BYTE_COUNT:
-            await send_error(send, TooLargeError("That request is too large to send."))
+            await send_error(send, BodyTooLargeError())
         else:
             await application(scope, receive, send)
 

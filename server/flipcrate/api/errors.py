@@ -4,9 +4,10 @@ from typing import Any, TypedDict
 
 from django.core.exceptions import RequestDataTooBig
 from django.http import Http404, HttpRequest, JsonResponse
-from inflection import camelize
 from rest_framework import exceptions, status
 from rest_framework.response import Response
+
+from flipcrate.api.casing import to_camel_case
 
 
 class ErrorBody(TypedDict):
@@ -43,6 +44,11 @@ class TooLargeError(RequestError):
     default_code = "too_large"
 
 
+class BodyTooLargeError(TooLargeError):
+    def __init__(self) -> None:
+        super().__init__("That request is too large to send.")
+
+
 class RateLimitError(RequestError):
     status_code = status.HTTP_429_TOO_MANY_REQUESTS
     default_code = "rate_limit"
@@ -68,7 +74,7 @@ def build_error_body(error: exceptions.APIException) -> ErrorBody:
     if isinstance(error, exceptions.ValidationError) and isinstance(error.detail, dict):
         fields = {name: list_messages(detail)[0] for name, detail in error.detail.items()}
     if isinstance(error, RequestError) and error.field:
-        fields = {camelize(error.field, uppercase_first_letter=False): message}
+        fields = {to_camel_case(error.field): message}
     code = getattr(error.detail, "code", error.default_code)
     return {"code": code, "message": message, "fields": fields}
 
@@ -77,7 +83,7 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
     if isinstance(error, Http404):
         error = exceptions.NotFound()
     if isinstance(error, RequestDataTooBig):
-        error = TooLargeError("That request is too large to send.")
+        error = BodyTooLargeError()
     if not isinstance(error, exceptions.APIException):
         return None
     auth_header = getattr(error, "auth_header", None)

@@ -1,7 +1,8 @@
 from typing import Any
 
-from inflection import camelize
 from rest_framework import serializers
+
+from flipcrate.api.casing import to_camel_case
 
 
 class CamelCaseSerializer(serializers.Serializer):
@@ -15,7 +16,7 @@ class CamelCaseSerializer(serializers.Serializer):
         exposed_fields = {}
         for name, field in super().get_fields().items():
             suffix = "Id" if isinstance(field, serializers.PrimaryKeyRelatedField) else ""
-            exposed_name = camelize(name, uppercase_first_letter=False) + suffix
+            exposed_name = to_camel_case(name) + suffix
             if exposed_name != name and field.source is None:
                 field.source = name
             exposed_fields[exposed_name] = field

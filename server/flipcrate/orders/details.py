@@ -89,7 +89,7 @@ def has_unshipped_units(
     *, derived: DerivedOrder, line_indexes: dict[OrderItem, int | None]
 ) -> bool:
     """A package with unknown contents may hold everything, so it leaves no unit to ship."""
-    if not derived.shipments or not all(each.unit_counts for each in derived.shipments):
+    if not derived.shipments or not all(shipment.unit_counts for shipment in derived.shipments):
         return False
     shipped_counts = sum_listed_units(derived.shipments)
     return any(

@@ -2,9 +2,9 @@
 
 from typing import Any
 
-from inflection import camelize
 from rest_framework import serializers
 
+from flipcrate.api.casing import to_camel_case
 from flipcrate.orders.models import DerivedModel, Order
 from flipcrate.sync.serializers import TeamRowField
 
@@ -38,4 +38,4 @@ class EditedFieldsField(serializers.ListField):
     def to_representation(self, value: Any) -> list[str]:
         row: DerivedModel = value
         fields: list[Any] = [row._meta.get_field(name) for name in row.edited_fields]
-        return [camelize(field.attname, uppercase_first_letter=False) for field in fields]
+        return [to_camel_case(field.attname) for field in fields]

@@ -81,7 +81,8 @@ def pair_products(products: Sequence[Product], candidates: Sequence[Product]) ->
         for index, product in enumerate(products):
             if index in pairs:
                 continue
-            if matches := find_indexes(product, [candidates[each] for each in free_indexes]):
+            free_candidates = [candidates[free_index] for free_index in free_indexes]
+            if matches := find_indexes(product, free_candidates):
                 pairs[index] = free_indexes.pop(matches[0])
     return pairs
 
@@ -89,5 +90,7 @@ def pair_products(products: Sequence[Product], candidates: Sequence[Product]) ->
 def find_identical_indexes(product: Product, candidates: Sequence[Product]) -> list[int]:
     source_line = build_source_line(product)
     return [
-        index for index, each in enumerate(candidates) if build_source_line(each) == source_line
+        index
+        for index, candidate in enumerate(candidates)
+        if build_source_line(candidate) == source_line
     ]

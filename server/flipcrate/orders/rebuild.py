@@ -99,4 +99,6 @@ def flag_new_cancellation(*, order: Order, derived: DerivedOrder, writes: WriteB
 def resend_refund_emails(order: Order) -> None:
     """A refund email's JSON depends on its order's status and items."""
     emails = [link.source_email for link in order.email_links.all()]
-    SourceEmail.record_changes(each.id for each in emails if each.parsed_kind == EmailKind.REFUND)
+    SourceEmail.record_changes(
+        email.id for email in emails if email.parsed_kind == EmailKind.REFUND
+    )

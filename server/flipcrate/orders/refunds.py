@@ -34,7 +34,9 @@ def match_refunded_rows(
 
 def could_be_return(*, email: ParsedEmail, orders: Sequence[Order]) -> bool:
     """Return False for a refund of canceled or personal units, which are not in inventory."""
-    if orders and all(each.status == OrderStatus.CANCELED or each.is_personal for each in orders):
+    if orders and all(
+        order.status == OrderStatus.CANCELED or order.is_personal for order in orders
+    ):
         return False
     matches = match_refunded_rows(email=email, orders=orders)
     return not matches or any(

@@ -25,7 +25,7 @@ class PackageReconciler:
         self.writes = writes
         self.new_events: list[TrackingEvent] = []
         numbers = {
-            each for messages in messages_by_order.values() for each in list_numbers(messages)
+            number for messages in messages_by_order.values() for number in list_numbers(messages)
         }
         self.ids_by_number = find_package_ids(team=team, tracking_numbers=numbers)
 
@@ -44,7 +44,9 @@ class PackageReconciler:
     def collect_facts(self, order: Order, messages: Sequence[Message]) -> PackageFacts:
         manual_links = [link for link in order.package_links.all() if link.is_manual]
         linked_packages = [self.packages_by_id[link.package_id] for link in manual_links]
-        linked_numbers = sorted(filter(None, (each.tracking_number for each in linked_packages)))
+        linked_numbers = sorted(
+            filter(None, (package.tracking_number for package in linked_packages))
+        )
 
         own_email_ids = {message.source_email_id for message in messages}
         delivery_times: dict[str, datetime] = {}
@@ -52,7 +54,7 @@ class PackageReconciler:
             package_id = self.ids_by_number.get(number)
             events = self.stored_events.get(package_id, []) if package_id else []
             event = find_current_event(
-                each for each in events if each.source_email_id not in own_email_ids
+                event for event in events if event.source_email_id not in own_email_ids
             )
             if event and event.code == TrackingStatus.DELIVERED:
                 delivery_times[number] = event.at
@@ -62,7 +64,7 @@ class PackageReconciler:
         self, order: Order, shipments: Sequence[Shipment], line_indexes: dict[OrderItem, int | None]
     ) -> list[PackageOrder]:
         """Give each shipment its package, link and events, and return the order's links."""
-        claimed_ids = {self.ids_by_number.get(each.tracking_number) for each in shipments}
+        claimed_ids = {self.ids_by_number.get(shipment.tracking_number) for shipment in shipments}
         item_ids_by_package: dict[Package, list[UUID]] = {}
         events = []
         for shipment in shipments:
@@ -95,7 +97,7 @@ class PackageReconciler:
         email_ids = {message.source_email_id for message in shipment.messages}
         if email_ids & set(order.deleted_package_email_ids):
             return None
-        for event in sorted(order.tracking_events.all(), key=lambda each: each.at):
+        for event in sorted(order.tracking_events.all(), key=lambda event: event.at):
             package = self.packages_by_id[event.package_id]
             is_available = package.id not in claimed_ids and not has_emailed_number(package)
             if is_available and event.source_email_id in email_ids:
@@ -149,7 +151,9 @@ def has_emailed_number(package: Package) -> bool:
 
 
 def list_numbers(messages: Sequence[Message]) -> list[str]:
-    return [each.tracking_number for message in messages for each in message.email.shipments]
+    return [
+        shipment.tracking_number for message in messages for shipment in message.email.shipments
+    ]
 
 
 def build_event_key(event: TrackingEvent) -> Hashable:

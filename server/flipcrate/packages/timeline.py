@@ -100,7 +100,7 @@ def derive_destination(*, package: Package, places: PlaceMatcher) -> dict[str, A
     if package.direction == Direction.OUTBOUND:
         return {}
     orders = [link.order for link in package.order_links.all()]
-    order = next((each for each in orders if each.ship_to_place_id or each.ship_to_text), None)
+    order = next((order for order in orders if order.ship_to_place_id or order.ship_to_text), None)
     if order:
         text, place_id = order.ship_to_text, order.ship_to_place_id
     else:

@@ -60,7 +60,9 @@ def match_address(address: ParsedAddress, places: dict[UUID, ParsedAddress]) -> 
         return place_ids[0]
     if not address.postal_code and not address.street:
         return None
-    return max(place_ids, key=lambda each: compare_streets(address, places[each]), default=None)
+    return max(
+        place_ids, key=lambda place_id: compare_streets(address, places[place_id]), default=None
+    )
 
 
 def is_same_area(address: ParsedAddress, place: ParsedAddress) -> bool:

@@ -115,7 +115,7 @@ def test_reading_an_alert_leaves_it_unread_for_others(owner, helper):
 
     apply_change(owner, "alerts", "update", alert.id, isRead=True)
 
-    assert [pull_rows(each, "alerts")[0]["isRead"] for each in (owner, helper)] == [True, False]
+    assert [pull_rows(member, "alerts")[0]["isRead"] for member in (owner, helper)] == [True, False]
 
 
 def test_member_pulls_only_their_own_preferences(owner, helper):

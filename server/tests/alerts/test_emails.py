@@ -37,7 +37,9 @@ def subscriber(helper):
 
 
 def cancel_orders(team, numbers):
-    scan_emails(team, *(build_cancellation(order_number=f"90200{each:04d}") for each in numbers))
+    scan_emails(
+        team, *(build_cancellation(order_number=f"90200{number:04d}") for number in numbers)
+    )
 
 
 def list_subjects(mailoutbox):

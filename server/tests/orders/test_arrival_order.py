@@ -81,6 +81,6 @@ def scan_batches(batches):
 @settings(derandomize=True, deadline=None, database=None, max_examples=25, phases=[Phase.generate])
 @given(batches=draw_batches())
 def test_arrival_order_and_duplicates_do_not_matter(batches):
-    chronological_emails = [each for each in EMAILS if any(each in batch for batch in batches)]
+    chronological_emails = [email for email in EMAILS if any(email in batch for batch in batches)]
 
     assert scan_batches(batches) == scan_batches([chronological_emails])

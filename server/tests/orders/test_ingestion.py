@@ -49,7 +49,7 @@ def count_scan_queries(team, order_count):
             build_notice("delivered", number=f"1Z{number}"),
         ]
         emails += [
-            SourceEmailFactory(team=team, inbox=inbox, parsed=each) for each in parsed_emails
+            SourceEmailFactory(team=team, inbox=inbox, parsed=parsed) for parsed in parsed_emails
         ]
     with CaptureQueriesContext(connection) as queries, lock_team(team.id):
         apply_source_emails(team=team, source_emails=emails)

@@ -137,7 +137,8 @@ def raise_quantities(lines: Sequence[Line], unit_counts: Counter[int]) -> list[L
 def infer_amounts(messages: Sequence[Message], lines: Sequence[Line]) -> ParsedOrder:
     """Trust a shipping or delivery email's total only if it lists every unit that is known."""
     unit_count = count_units(lines).total()
-    for order in (each.order for each in messages if each.email.kind in SHIPMENT_KINDS):
+    orders = [message.order for message in messages if message.email.kind in SHIPMENT_KINDS]
+    for order in orders:
         lists_every_unit = count_units(build_lines(order.items)).total() == unit_count
         if order.total is not None and lists_every_unit:
             return order

@@ -97,7 +97,11 @@ class ShipmentPlan:
         if len(open_matches) == 1:
             return open_matches
         if open_matches:
-            covered = [each for each in open_matches if Counter() < each.unit_counts <= unit_counts]
+            covered = [
+                shipment
+                for shipment in open_matches
+                if Counter() < shipment.unit_counts <= unit_counts
+            ]
             return covered if sum_named_units(covered) <= unit_counts else []
         if matches and self.is_restatement(message, unit_counts, matches[-1]):
             return matches[-1:]
@@ -114,8 +118,8 @@ class ShipmentPlan:
     def filter_by_contents(self, unit_counts: Counter[int]) -> list[Shipment]:
         if not unit_counts:
             return self.shipments
-        return [each for each in self.shipments if each.unit_counts & unit_counts] or [
-            each for each in self.shipments if not each.unit_counts
+        return [shipment for shipment in self.shipments if shipment.unit_counts & unit_counts] or [
+            shipment for shipment in self.shipments if not shipment.unit_counts
         ]
 
     def is_open(self, shipment: Shipment, instant: datetime) -> bool:

@@ -4,8 +4,8 @@ from typing import Any
 
 import msgspec
 from django.core.management.base import BaseCommand, CommandError, CommandParser
-from inflection import camelize
 
+from flipcrate.api.casing import to_camel_case
 from flipcrate.parsing.candidates import is_candidate
 from flipcrate.parsing.headers import parse_headers
 from flipcrate.parsing.parser import parse_email
@@ -39,10 +39,7 @@ def describe_message(raw_message: bytes) -> dict[str, Any]:
 
 def camelize_keys(value: Any) -> Any:
     if isinstance(value, dict):
-        return {
-            camelize(key, uppercase_first_letter=False): camelize_keys(child)
-            for key, child in value.items()
-        }
+        return {to_camel_case(key): camelize_keys(child) for key, child in value.items()}
     if isinstance(value, list | tuple):
         return [camelize_keys(child) for child in value]
     return value
