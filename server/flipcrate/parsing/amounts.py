@@ -17,6 +17,8 @@ CURRENCIES_BY_SYMBOL = {
     "NZ$": "NZD",
     "HK$": "HKD",
     "MX$": "MXN",
+    "S$": "SGD",
+    "R$": "BRL",
     "£": "GBP",
     "€": "EUR",
     "¥": "JPY",
@@ -26,7 +28,7 @@ CURRENCIES_BY_SYMBOL = {
 DOLLAR_CURRENCIES_BY_COUNTRY = {"ca": "CAD", "au": "AUD", "nz": "NZD", "mx": "MXN", "sg": "SGD"}
 
 CODE = r"(?-i:USD|CAD|AUD|NZD|GBP|EUR|JPY|CHF|SEK|DKK|NOK|PLN|MXN|HKD|SGD|INR|CNY)"
-SYMBOL = r"(?:\b(?-i:US ?|CA|CDN|C ?|AU ?|A|NZ|HK|MX))?\$|[£€¥￥₹]"
+SYMBOL = r"(?:\b(?-i:US ?|CA|CDN|C ?|AU ?|A|NZ|HK|MX|S|R))?\$|[£€¥￥₹]"
 NUMBER = r"(?<![\d.,])(?:\d{1,3}(?:[,.]\d{3}){1,2}|\d{1,8})(?:[.,]\d\d?)?(?![.,]?\d)"
 SPACED_NUMBER = r"\b\d{1,3} \d{3},\d\d"
 MINUS = r"[-−–]"
@@ -35,7 +37,8 @@ AMOUNT = compile_pattern(rf"""
     (?P<sign>^{MINUS} ?|(?<=: ){MINUS} |{MINUS}|^\((?=\S+\)$))?
     (?:(?P<prefix>\b{CODE} ?[$£€]?|{SYMBOL}) ?(?P<inner_sign>{MINUS})?(?P<number>{NUMBER})
     (?: ?(?P<code>{CODE})\b)?
-    |(?P<leading_number>{SPACED_NUMBER}|{NUMBER}) ?(?P<suffix>{CODE}\b|€)(?! ?[$£€]?\d)
+    |(?P<leading_number>{SPACED_NUMBER}|{NUMBER}) ?
+    (?P<suffix>{CODE}\b|€|(?<=[.,]\d\d)\$|(?<=,\d\d )\$)(?! ?[$£€]?\d)
     |(?:^|(?<=: )|(?<=^{MINUS}))(?P<bare_number>\d{{1,3}}(?:,?\d{{3}})?\.\d\d)$)
 """)
 FREE = compile_pattern(r"free!?|included")

@@ -53,7 +53,9 @@ def interpret_layout(
         is_carrier_notice=bool(carrier),
     )
     if not carrier:
-        email = add_orders(email, layout, markup, bool(announcement and announcement.is_partial))
+        is_cancellation = topic is Topic.CANCELED
+        is_partial = bool(is_cancellation and announcement and announcement.is_partial(layout))
+        email = add_orders(email, layout, markup, is_partial)
         email = replace(email, is_store_pickup=topic.is_pickup or is_pickup_order(email, layout))
     sent_at = headers.sent_at or received_at
     if topic.status:

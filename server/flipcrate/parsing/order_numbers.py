@@ -19,7 +19,7 @@ NUMBER = rf"""
     (?P<number>\d{{3,4}}(?: \d{{3,4}}){{2,4}}|[a-z0-9][a-z0-9_-]{{1,38}}[a-z0-9])
     (?![\w%-]|[/.,:]\d|\.\.\.|…)
 """
-NUMBER_WORD = r"(?:number|num\b|nr\b|no\b|n[°º]|id\b|ref(?:erence)?(?: number)?|code|#)"
+NUMBER_WORD = r"(?:number|num\b|nr\b|no\b|n[°º]|id\b|ref(?:erence)?(?: number)?|code(?=:|\n| is)|#)"
 SEPARATOR = r"(?: is)?[\s:#.(\[-]{0,6}"
 # Without "number" or "#", it must be longer, and not start a name such as "2024 Topps Chrome".
 UNMARKED_NUMBER_START = r"(?=[a-z-]{0,12}\d[\w-]{3})(?!\d{1,5} (?-i:[A-Z]))"
@@ -29,8 +29,13 @@ ORDER_LABEL = compile_pattern(rf"""
 """)
 SECONDARY_LABEL = compile_pattern(rf"""
     \b(?:(?:confirmation|receipt|invoice|purchase(?: order)?|transaction|reference) ?{NUMBER_WORD}
-    |(?<=\n)(?:id|invoice|confirmation)(?=:)
+    |(?:(?<=\n)id|invoice|receipt|confirmation|ref|reference)(?=\.? ?[:#])
     |bestellnummer|numéro de commande|número de pedido){SEPARATOR}{NUMBER}
+""")
+# A reference without digits, unlike a status such as "CONFIRMED".
+LETTER_CODE = compile_pattern(rf"""
+    \border(?: ?{NUMBER_WORD})?(?:: ?|(?<=#) ?)(?P<number>(?-i:[A-Z]{{8,12}}))\b
+    (?<!ed)(?<!ing)(?<!ion)(?<!complete)
 """)
 HASH_NUMBER = compile_pattern(rf"\# ?{NUMBER}")
 URL_PARAMETER = compile_pattern(rf"[?&]order_?(?:id|number|num|no)={NUMBER}")
@@ -75,6 +80,7 @@ def find_unlabelled_number(subject: str, layout: Layout, retailer_pattern: str) 
     if retailer_pattern:
         pattern = re.compile(rf"\b(?P<number>{retailer_pattern})\b")
         searches += [(pattern, visible_text), (pattern, urls)]
-    searches += [(SECONDARY_LABEL, visible_text), (HASH_NUMBER, subject), (URL_PARAMETER, urls)]
+    searches += [(LETTER_CODE, visible_text), (SECONDARY_LABEL, visible_text)]
+    searches += [(HASH_NUMBER, subject), (URL_PARAMETER, urls)]
     matches = (pattern.search(text) for pattern, text in searches)
     return next((match["number"] for match in matches if match), "")

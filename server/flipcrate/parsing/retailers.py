@@ -31,9 +31,12 @@ STORE_IN_SUBJECT = compile_pattern(r"""
 """)
 
 
+def is_listed_retailer(address: str) -> bool:
+    return get_registered_domain(address) in RETAILERS_BY_DOMAIN
+
+
 def is_listed_sender(address: str) -> bool:
-    domain = get_registered_domain(address)
-    return domain in RETAILERS_BY_DOMAIN or domain in PLATFORM_DOMAINS
+    return is_listed_retailer(address) or get_registered_domain(address) in PLATFORM_DOMAINS
 
 
 def is_non_store(address: str) -> bool:

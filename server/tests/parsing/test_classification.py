@@ -20,6 +20,15 @@ from tests.parsing.messages import RECEIPT, UPS_NUMBER, parse_rows
         ("Your order was canceled and refunded", "cancel"),
         ("An item is no longer available", "cancel"),
         ("Your refund is on its way", "refund"),
+        ("Your order of Canceled Plans Candle", "order"),
+        ("Your receipt has arrived", "order"),
+        ("Your order has left the warehouse", "shipping"),
+        ("Your order was delivered to the carrier", "shipping"),
+        ("Your package has arrived at your local facility", "shipping"),
+        ("Your package was dropped off", "delivery"),
+        ("Your order couldn't be completed", "cancel"),
+        ("Order 100245 voided", "cancel"),
+        ("An item in your order is sold out", "cancel"),
     ],
 )
 def test_subject_decides_kind(subject, expected_kind):
@@ -66,6 +75,9 @@ def test_opening_lines_decide_kind_under_vague_subject(opening, expected_kind):
         ("Re: Order #100245 confirmed", "We have looked into it."),
         ("Your receipt from Acme", "Plus plan, renews April 3."),
         ("Your Tuesday evening trip", "Thanks for riding."),
+        ("Thank you for your gift", "It is tax-deductible."),
+        ("Order confirmation", "Sam bought Café Lamp from you."),
+        ("Your order has a new release date", "Thanks for your preorder."),
     ],
 )
 def test_mail_that_only_quotes_an_order_is_unknown(subject, opening):
@@ -109,3 +121,59 @@ def test_store_pickup(subject, expected_kind, expected_status):
 
     assert email.is_store_pickup
     assert (email.kind, email.event.status) == (expected_kind, expected_status)
+
+
+@pytest.mark.parametrize(
+    "opening",
+    [
+        "Order by 2pm, delivered tomorrow",
+        "Deals have arrived",
+        "Get packages delivered to a locker.",
+        "Prints are shipped within 30 days.",
+        "Prices are subject to change. Items shipped abroad incur duties.",
+    ],
+)
+def test_advertising_and_policy_text_announce_nothing(opening):
+    rows = f"{opening}\nThanks for your order!\n{RECEIPT}"
+
+    assert parse_rows(rows, subject="Hello, Dana").kind == "order"
+
+
+@pytest.mark.parametrize(
+    "opening",
+    [
+        "An item is currently out of stock.",
+        "An item is out of stock and on backorder.",
+        "Approve the new date to keep it from being canceled.",
+        "Items not picked up by Friday are automatically canceled.",
+    ],
+)
+def test_delay_notice_is_no_cancellation(opening):
+    assert parse_rows(f"{opening}\n{RECEIPT}", subject="About your order").kind == "unknown"
+
+
+@pytest.mark.parametrize(
+    "opening",
+    ["The restaurant has it.", "Delivery in 35-45 min", "Row 8, Seats 5-6", "Passenger: Dana"],
+)
+def test_meal_event_or_flight_with_a_delivery_fee_is_unknown(opening):
+    rows = RECEIPT.replace("Total", "Delivery | $0.00\nTotal")
+
+    assert parse_rows(f"{opening}\n{rows}").kind == "unknown"
+
+
+def test_shipping_label_overrides_service_wording():
+    rows = f"Loved at the restaurant.\n{RECEIPT}\nShipping address\n12 Oak St, Austin, TX 78701"
+
+    assert parse_rows(rows, subject="Thanks for ordering Ticket to Ride").kind == "order"
+
+
+@pytest.mark.parametrize(
+    "rows",
+    [
+        "You left this in your cart.\n" + RECEIPT.replace("Order #", "Reference #"),
+        "Thanks for your purchase! Leave a review.\nOrder #100245",
+    ],
+)
+def test_cart_reminder_or_review_request_under_vague_subject_is_unknown(rows):
+    assert parse_rows(rows, subject="Your order, Dana").kind == "unknown"

@@ -59,6 +59,11 @@ def test_price_formats(price):
         "King Size Sheets",
         "Thank You for Smoking (Blu-ray)",
         "990v6",
+        "New Balance 550",
+        "Guess Who?",
+        "4TB Portable Hard Drive",
+        "Just for You Gift Basket",
+        "Water bottle with straw, 12 oz.",
     ],
 )
 def test_title_that_resembles_template_text(title):
@@ -143,3 +148,56 @@ def test_canceled_status_marks_the_item_in_its_row(row):
 )
 def test_cancellation_without_lines_needs_review_only_if_partial(subject, expected):
     assert parse_order("We are sorry.", subject=subject).needs_review is expected
+
+
+def test_cancellation_that_mentions_the_rest_of_the_order_is_partial():
+    order = parse_order("The rest of your order will ship.", subject="Cancellation notice")
+
+    assert order.needs_review
+
+
+@pytest.mark.parametrize("heading", ["What's still coming", "Shipping separately"])
+def test_cancellation_excludes_remaining_lines(heading):
+    rows = f"Oak Tray | Qty: 2\n{heading}\nWool Rug | Qty: 3"
+
+    order = parse_order(rows, subject="An item was canceled")
+
+    assert describe_items(order.items) == [("Oak Tray", 2, None)]
+
+
+@pytest.mark.parametrize(
+    "quantity", ["Units: 2", "Quantity - 2", "Qty purchased: 2", "X 2", "2x", "(2) @ $20.00"]
+)
+def test_quantity_formats(quantity):
+    order = parse_order(f"Desk Lamp<br>{quantity} | $40.00\nTotal | $40.00")
+
+    assert describe_items(order.items) == [("Desk Lamp", 2, "20.00")]
+
+
+def test_labelled_quantity_overrides_lot_size_in_title():
+    order = parse_order("Toploaders x25<br>Qty: 2 | $10.00\nTotal | $10.00")
+
+    assert describe_items(order.items) == [("Toploaders x25", 2, "5.00")]
+
+
+def test_menu_entry_is_no_recommendation_heading():
+    order = parse_order("Best sellers\nOrder date: March 3\nDesk Lamp | $20.00\nTotal | $20.00")
+
+    assert describe_items(order.items) == [("Desk Lamp", 1, "20.00")]
+
+
+def test_unlabelled_sku_is_no_title():
+    order = parse_order("Desk Lamp | $40.00\nDL1234567<br>Qty: 2 | $20.00\nTotal | $40.00")
+
+    assert describe_items(order.items) == [("Desk Lamp", 2, "20.00")]
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected_price"), [("Order confirmed", "90.00"), ("Order shipped", None)]
+)
+def test_subtotal_prices_the_single_item_of_a_confirmation(subject, expected_price):
+    rows = "Trail Runner<br>Qty: 1\nSubtotal | $90.00\nTotal | $90.00"
+
+    order = parse_order(rows, subject=subject)
+
+    assert describe_items(order.items) == [("Trail Runner", 1, expected_price)]

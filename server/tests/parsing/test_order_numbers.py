@@ -30,6 +30,7 @@ def test_letters_that_are_no_store_prefix_stay_in_the_key(first, second):
         "Order number | Order date\n100245 | 03/03/2026",
         "Order 100245\nTo change your order 1-800-555-0100 is open all day",
         "Confirmation #: 100245",
+        "Ref: 100245",
         '<a href="https://r.example/?u=%2Fstatus%3ForderId%3D100245">View</a>',
     ],
 )
@@ -60,3 +61,12 @@ def test_shared_total_is_divided_only_where_certain(summary, expected_totals):
 
     assert [order.items[0].title for order in orders] == ["Desk Lamp", "Oak Tray"]
     assert [order.total for order in orders] == expected_totals
+
+
+def test_order_reference_without_digits():
+    assert parse_rows("Order: KQZWTMBRA").orders[0].order_number == "KQZWTMBRA"
+
+
+@pytest.mark.parametrize("rows", ["Order: CONFIRMED", "Save with order code SPRING20"])
+def test_status_or_promotion_code_is_no_order_number(rows):
+    assert parse_rows(rows).orders == ()

@@ -64,6 +64,8 @@ def test_subtotal_and_savings_are_not_the_total():
         ("a@acme.com", "£1,234.5", "GBP"),
         ("a@acme.com", "1.234,50 €", "EUR"),
         ("a@acme.com", "1 234,50 €", "EUR"),
+        ("a@acme.ca", "1 234,50 $", "CAD"),
+        ("a@acme.com", "S$1,234.50", "SGD"),
     ],
 )
 def test_currency(sender, printed_total, expected_currency):
@@ -85,3 +87,44 @@ def test_refund_has_its_own_amount_and_lines():
 
     assert order.refund_amount == Decimal("21.60")
     assert [item.title for item in order.items] == ["Desk Lamp"]
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        "Refunded to Visa | $21.60",
+        "We credited $21.60 back to your card.",
+        "A refund in the amount of USD 21.60 is on its way.",
+    ],
+)
+def test_refund_amount_formats(row):
+    assert parse_order(row, subject="Credit memo").refund_amount == Decimal("21.60")
+
+
+@pytest.mark.parametrize("label", ["Total payable", "Total purchase", "Charged to card"])
+def test_total_labels(label):
+    assert parse_summary(f"Tax | $8.00\n{label} | $108.00").total == 108
+
+
+def test_arithmetic_identifies_unsigned_discount():
+    order = parse_summary("Acme Cash | $10.00\nTax | $8.00\nTotal | $98.00")
+
+    assert (order.discount, order.needs_review) == (10, False)
+
+
+def test_running_total_is_not_the_total():
+    assert (
+        parse_summary("Coupon | -$10.00\nTotal | $90.00\nTax | $7.00\nTotal | $97.00").total == 97
+    )
+
+
+def test_order_total_above_the_charges_is_the_subtotal():
+    order = parse_order("Order total | $100.00\nTax | $8.00\nTotal charged | $108.00")
+
+    assert (order.subtotal, order.total) == (100, 108)
+
+
+def test_waived_shipping_is_zero():
+    order = parse_summary("Shipping | $6.95 FREE\nTotal | $100.00")
+
+    assert (order.shipping, order.needs_review) == (0, False)

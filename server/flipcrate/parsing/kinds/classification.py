@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from flipcrate.parsing.body.layout import Layout
+from flipcrate.parsing.candidates import is_marketing
 from flipcrate.parsing.kinds.subjects import (
     NOTICE_SUBJECT,
     PARCEL_SUBJECT,
@@ -23,7 +24,15 @@ ORDER_TOPICS = (Topic.ORDERED, Topic.CANCELED, Topic.REFUNDED)
 SENTENCE_BREAK = re.compile(r"(?<=[.!?]) (?=\D)")
 
 PARTIAL_WORDING = compile_pattern(r"\b(?:part|partial\w*|some|items?|products?)\b")
-QUOTATION = compile_pattern(r"[\"“][^\"“”]*[\"”]")
+REMAINDER_WORDING = compile_pattern(r"""
+    \b(?:(?:rest|remainder) of (?:your|the) order
+    |(?:remaining|other) items (?:\w+ ){0,3}(?:will|are))\b
+""")
+PRODUCT_TITLE = compile_pattern(r"""
+    [\"“][^\"“”]*[\"”]|(?<=\border) (?:of|for) .*?(?= (?:has|have|is|was)\b| \w+ed\W*$|$)
+""")
+GOODS_LABEL = compile_pattern(r"(?m)^shipping(?: address| (?:&|and) handling)?:?$|^sku\b")
+LEGAL_WORDING = compile_pattern(r"\b(?:reserves? the right|subject to|all sales are final)\b")
 PROGRESS_STEP = compile_pattern(r"""
     (?:(?:order )?(?:ordered|placed|received|confirmed|processing|in progress|preparing|shipped
     |dispatched|delivered)|in transit|on (?:its|the) way|out for delivery|arrived
@@ -33,7 +42,7 @@ PROGRESS_BAR_LINE = compile_pattern(rf"(?:{PROGRESS_STEP.pattern}\W{{0,5}}){{1,6
 # Shipping and cancellation mail says thanks too, so this is weaker evidence than any topic.
 THANKS = compile_pattern(r"""
     \bthank(?:s| you)\b.{0,30}\bfor (?:\S+ ){0,4}?(?:(?:pre-?)?order|purchas|shopping|buying)
-    |\byour (?:\S+ ){0,3}receipt\b|\breceipt (?:for|from)\b|\bgot 'em|\border is in\W*$
+    |\byour (?:\S+ ){0,3}receipt\b|\breceipt (?:for|from)\b|\bgot 'em|\border is in(?:!|\W*$)
     |\byou(?:'ve)?(?: just)? (?:bought|purchased|won)\b|\bgetting your order ready
 """)
 
@@ -43,15 +52,14 @@ class Announcement(NamedTuple):
     # The words that announce it.
     sentence: str
 
-    @property
-    def is_partial(self) -> bool:
-        return bool(PARTIAL_WORDING.search(self.sentence))
+    def is_partial(self, layout: Layout) -> bool:
+        return bool(PARTIAL_WORDING.search(self.sentence) or REMAINDER_WORDING.search(layout.text))
 
 
 def find_announcement(subject: str, layout: Layout) -> Announcement | None:
     headline = remove_product_title(subject)
     from_subject = list_announcements(SENTENCE_BREAK.split(headline))
-    if is_unrelated(headline, next(iter(from_subject), None)):
+    if is_unrelated(headline, next(iter(from_subject), None), layout):
         return Announcement(Topic.UNRELATED, subject)
     if RETURN_SUBJECT.search(headline):
         from_body = list_announcements(list_opening_sentences(layout))
@@ -61,20 +69,22 @@ def find_announcement(subject: str, layout: Layout) -> Announcement | None:
     return find_body_announcement(headline, layout)
 
 
-def is_unrelated(headline: str, announcement: Announcement | None) -> bool:
+def is_unrelated(headline: str, announcement: Announcement | None, layout: Layout) -> bool:
+    # A shipping label or SKU overrides a service word in the subject, as in "Ticket to Ride".
+    names_service = SERVICE_SUBJECT.search(headline) and not GOODS_LABEL.search(layout.text)
     if not announcement:
-        patterns = (UNRELATED_SUBJECT, PAYMENT_SUBJECT, SERVICE_SUBJECT)
-        return any(pattern.search(headline) for pattern in patterns)
+        patterns = (UNRELATED_SUBJECT, PAYMENT_SUBJECT)
+        return bool(names_service) or any(pattern.search(headline) for pattern in patterns)
     # "Delivered! How did we do?" is still a delivery, and a subscription box is still a parcel.
-    is_service = SERVICE_SUBJECT.search(headline) and not announcement.topic.status
+    is_service = names_service and not announcement.topic.status
     return bool(is_service or UNRELATED_SUBJECT.search(announcement.sentence))
 
 
 def remove_product_title(subject: str) -> str:
     """A product's name can contain any word, as in "Order confirmed: Canceled stamp lot"."""
-    unquoted_subject = QUOTATION.sub("", subject)
-    prefix = unquoted_subject.partition(": ")[0]
-    return prefix if match_topic(prefix) or THANKS.search(prefix) else unquoted_subject
+    headline = PRODUCT_TITLE.sub("", subject)
+    prefix = headline.partition(": ")[0]
+    return prefix if match_topic(prefix) or THANKS.search(prefix) else headline
 
 
 def find_body_announcement(headline: str, layout: Layout) -> Announcement | None:
@@ -108,7 +118,12 @@ def list_opening_sentences(layout: Layout) -> list[str]:
         texts = [text for text in texts if text not in steps]
     # A line that starts in lower case continues the sentence above it.
     paragraphs = re.sub(r"\n(?=[a-z])", " ", "\n".join(texts)).splitlines()
-    return [sentence for text in paragraphs for sentence in SENTENCE_BREAK.split(text)]
+    return [
+        sentence
+        for text in paragraphs
+        for sentence in SENTENCE_BREAK.split(LEGAL_WORDING.split(text)[0])
+        if "your" in sentence.lower() or not is_marketing(sentence)
+    ]
 
 
 def list_announcements(sentences: Iterable[str]) -> list[Announcement]:

@@ -2,10 +2,15 @@
 
 from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.candidates import is_marketing
-from flipcrate.parsing.kinds.subjects import BARE_ORDER_SUBJECT, NOTICE_SUBJECT
+from flipcrate.parsing.kinds.subjects import (
+    ABANDONED_CART,
+    BARE_ORDER_SUBJECT,
+    NOTICE_SUBJECT,
+    REVIEW_REQUEST,
+)
 from flipcrate.parsing.order_numbers import ORDER_LABEL
 from flipcrate.parsing.results import EmailKind, ParsedEmail
-from flipcrate.parsing.retailers import is_listed_sender, is_personal_address
+from flipcrate.parsing.retailers import is_listed_retailer, is_listed_sender, is_personal_address
 from flipcrate.parsing.text import compile_pattern
 
 # Banks, clinics and software vendors print reference numbers too, but do not write like this.
@@ -14,13 +19,26 @@ STORE_WORDING = compile_pattern(r"""
     |you (?:purchased|bought|ordered)|for (?:shopping|ordering)|order (?:confirm\w+|summary))\b
 """)
 SERVICE_WORDING = compile_pattern(r"""
-    (?m)\b(?:renews|(?:auto-?|automatically )renew\w*|renew automatically|your subscription
+    (?m)\b(?:renews|(?:auto-?|automatically )renew\w*|renew automatically|(?:domain|plan) renewal
+    |(?<!manage )(?<!update )your subscription
+    |tax[ -]deductible|\d+ shares of|billed (?:monthly|annually)|until you cancel
     |billing (?:period|cycle)|next (?:billing|payment) date|(?:monthly|annual) (?:plan|subscription)
     |(?:trip|base) fare|check-in|boarding pass|general admission|your tickets)\b|^tip$
 """)
+# Meals, events and flights, whose mail can have an address, an arrival time or a delivery fee too.
+DELIVERED_SERVICE_WORDING = compile_pattern(r"""
+    (?m)\b(?:the restaurant|your (?:food|meal)|carry-?out|ready (?:today )?at \d\d?:\d\d
+    |(?:delivery|arriv\w+)\D{1,12}\d\d ?[-–] ?\d\d min(?:ute)?s?
+    |row:? \w{1,3},?\sseats?|auditorium|airfare|passengers?(?=:)|flight number)\b|^tip$
+""")
+SHIPPING_WORDING = compile_pattern(r"\b(?:ship(?:s|ped|ping|ment)?|dispatch\w*|postage|sku)\b")
+CART_WORDING = compile_pattern(rf"\b(?:{ABANDONED_CART}|your (?:cart|bag|basket) is)\b")
+REVIEW_WORDING = compile_pattern(rf"\b(?:{REVIEW_REQUEST})")
 # A marketplace words its subjects alike for buyer and seller.
 SELLER_WORDING = compile_pattern(r"""
-    \b(?:congrat\w+ on (?:your|the) (?:\w+ )?sale|your buyer\b(?! protection)|your earnings)
+    \b(?:congrat\w+ on (?:your|the) (?:\w+ )?sale|your buyer\b(?! protection)|your earnings
+    |(?:purchased|bought|ordered) [^.\n]{0,80}(?<!hear )(?<!hearing )from you\b
+    |(?:total|your) payout)
 """)
 PICKUP_WORDING = compile_pattern(r"""
     (?m)^(?:store |curbside |order )?pick ?up (?:location|person|details|store|address|instructions)
@@ -38,7 +56,9 @@ def is_purchase(email: ParsedEmail, layout: Layout, *, is_announced: bool) -> bo
         return False
     if email.kind is not EmailKind.ORDER:
         return True
-    return not is_service(email, layout) and (is_announced or is_plain_receipt(email))
+    if is_service(email, layout) or is_review_request(email, layout):
+        return False
+    return is_announced or is_plain_receipt(email)
 
 
 def is_from_store(email: ParsedEmail, layout: Layout) -> bool:
@@ -47,13 +67,26 @@ def is_from_store(email: ParsedEmail, layout: Layout) -> bool:
     if is_personal_address(sender) or (email.kind is EmailKind.ORDER and is_marketing(subject)):
         return any(order.items or order.total for order in email.orders)
     text = f"{subject}\n{layout.text}"
-    return is_listed_sender(sender) or bool(ORDER_LABEL.search(text) or STORE_WORDING.search(text))
+    if ORDER_LABEL.search(text):
+        return True
+    if email.kind is EmailKind.ORDER and not email.ship_to and CART_WORDING.search(text):
+        return False
+    return is_listed_sender(sender) or bool(STORE_WORDING.search(text))
 
 
 def is_service(email: ParsedEmail, layout: Layout) -> bool:
+    sells_goods = is_listed_retailer(email.headers.sender) or SHIPPING_WORDING.search(layout.text)
+    if not sells_goods and DELIVERED_SERVICE_WORDING.search(layout.text):
+        return True
     has_shipping_charge = email.orders[0].shipping is not None
     has_goods = email.ship_to or email.eta or email.is_store_pickup or has_shipping_charge
     return not has_goods and bool(SERVICE_WORDING.search(layout.text))
+
+
+def is_review_request(email: ParsedEmail, layout: Layout) -> bool:
+    order = email.orders[0]
+    has_details = order.items or order.currency or email.ship_to
+    return not has_details and bool(REVIEW_WORDING.search(layout.text))
 
 
 def is_plain_receipt(email: ParsedEmail) -> bool:

@@ -7,6 +7,7 @@ CONVERSATION = r"^re ?:|sent (?:you )?a message|new message"
 REVIEW_REQUEST = r"""
     (?:write|leave|submit) (?:us )?a review|(?:review|rate|share) your (?!order\b)|feedback|survey
     |how (?:was|did|is|are|do you like)\b|what (?:do|did) you think|tell us\b
+    |your (?:opinion|thoughts)|(?:loving|liking|enjoying) your
 """
 LOYALTY = r"""
     you(?:'ve| have)?(?: just)? earned|(?:points|rewards?) (?:balance|statement|summary|earned)
@@ -32,8 +33,9 @@ SERVICE_SUBJECT = compile_pattern(r"""
 """)
 # Follows a confirmation and may repeat all of it. Only its body says whether the order changed.
 NOTICE_SUBJECT = compile_pattern(r"""
-    \b(?:problem|issue|action (?:required|needed)|delay(?:ed)?|reminder|changed?|updated?|adjust\w+
-    |on hold|back-?order\w*|verify|review|forg[eo]t|(?:about|regarding) your)\b
+    \b(?:problem|issue|action (?:required|needed)|delay(?:ed)?|reminder|changed?|updated?
+    |adjust(?:ed|ment)|release date|on hold|back-?order\w*|verify|review|forg[eo]t
+    |rescheduled|(?:about|regarding) your)\b
 """)
 # Implies a parcel without saying how far it has come.
 PARCEL_SUBJECT = compile_pattern(r"""

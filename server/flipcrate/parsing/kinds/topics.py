@@ -38,25 +38,27 @@ TOPIC_PHRASES = {
         you(?:'ve| have)?(?: just)? (?:sold|made (?:a|the) sale)
         |(?:just|item|has) sold\b(?! out| by)|^sold(?:[,:!]| -)|sale confirmation
         |your (?:sale|buyer|payout|earnings|listing)\b|(?:to|by) the buyer\b
-        |(?:have|received|got) a new order|received the following order from
+        |(?:have|received|got) a new order|received the following order from|time to ship\W*$
         |(?:(?<=\] )|(?<=\]: ))new (?:customer )?order|order \S+ placed by\b
         |{UNABLE} (?:be )?cancel(?:l?ed)?\b(?! or\b)|(?:not|\w+n't) (?:been )?cancell?ed
         |cancell?ation (?:failed|unsuccessful|request(?!.*(?:approved|confirmed|complete|success)))
         |received your (?:cancell?ation|request to cancel)
     """,
     Topic.CANCELED: rf"""
-        cancell?ed\b|(?:had|have|has|needed) to cancel
+        cancell?ed\b|(?:had|have|has|needed) to cancel|order (?:\S+ ){{0,3}}voided
         |(?:^|order (?:\S*\d\S* (?:- )?)?)cancell?ation\b(?! polic)
         |cancell?ation (?:notice|notification|confirm|of\b|request)
         |{UNABLE} (?:fulfill?|complete|process) (?:(?!payment)\w+ ){{0,3}}order
+        |order (?:\S+ )?{UNABLE} be (?:fulfilled|completed|processed)
         |removed (?:\w+ ){{0,2}}from your order
-        |(?:items?|products?)\b.{{0,30}} (?:no longer available|(?<!temporarily )out of stock)
+        |(?:items?|products?)\b.{{0,30}} (?:no longer available|unavailable|out of stock|sold out)
         |storniert|annulée|cancelado|annullato
     """,
     Topic.REFUNDED: r"""
         refunded\b|(?:your|partial|issued a|processed a) refund\b
         |refund (?:notification|notice|confirm|issued|processed|initiated|approved|complete)
-        |refund (?:for|on|of|from|has|is|was)\b
+        |refund (?:for|on|of|from|has|is|was|in the amount)\b
+        |credit (?:memo|note|slip)|credited (?:\S+ )?back
     """,
     Topic.DELIVERY_PROBLEM: rf"""
         {PACKAGE} (?:exception|attempt|failed)|(?:attempted|missed|failed) delivery|we missed you
@@ -71,8 +73,11 @@ TOPIC_PHRASES = {
         |for (?:picking up|collecting)\b|pick[ -]?up (?:is )?complete
     """,
     Topic.DELIVERED: rf"""
-        (?<!being )(?<!get it )(?<!\bbe )delivered\b|(?<!^just )arrived\b(?! (?:at|in) (?!your))
-        |(?:it's|(?:order|{PACKAGE}) is|items are) here\b|was left (?:at|in|on|near|with)\b
+        (?<!being )(?<!\bbe )delivered\b
+        |(?<!^just )(?<!(?:receipt|invoice) has )arrived\b
+        (?! (?:at|in) (?!your (?!local|post|area|country)))
+        |(?:it's|(?:order|{PACKAGE}) is|items are) here\b
+        |(?:was|been) (?:left (?:at|in|on|near|with)\b|dropped off(?! (?:with|to|at [a-x])))
         |(?<!the )(?<!\ba )delivery (?:confirmation|complete)
         |(?:^|wurde )zugestellt|^geliefert|(?:^|a été )livré|(?:^|sido )entregado
         |(?:^|stato )consegnato
@@ -86,6 +91,7 @@ TOPIC_PHRASES = {
         (?:shipped|d[ie]spatched|fulfilled)\b(?! (?:by|to:?$|from|separately))
         |on (?:its|it's|the|their) way(?! to (?:us|our)\b)|(?:headed|heading|coming) your way
         |in transit|on the move|en route|finished processing your order
+        |left (?:our|the) (?:warehouse|building|facility)|(?:we|we've|have) sent your (?:order|item)
         |(?:ship|shipping|shipment|dispatch|fulfillment) (?:confirmation|notification|notice)
         |(?:order|{PACKAGE})\b.{{0,30}} (?:has been|was) (?:sent|shipped|dispatched)\b
         |versandt|versendet|unterwegs|expédiée?|enviado|en camino|spedito
@@ -110,14 +116,31 @@ POSSIBILITY = r"""
     \b(?:may|might|can(?:not|'t)?|could(?! not)|should|would|(?<!able )to|must)
     (?: \w+){0,2}? (?:be|get|receive)\b(?! delivered today| picked up| collected).*
 """
-POLICY = r"\b(?:\w+ed )?(?<!your )orders (?:\w+ ){0,4}are\b.*"
-NOT_YET = r"(?:\bnot|n't)(?: yet| been){0,2} (?:shipped|dispatched)\b"
+POLICY = r"""
+    \b(?:\w+ed )?(?<!your )orders (?:\w+ ){0,4}(?:are|get)\b.*|\b(?:gets|usually|typically) .*
+    |\b(?:are automatically|from being) .*
+    |\b(?:shipped|dispatched|delivered|refunded) (?:within|in \d|in as|tomorrow|fast|free|every)\b
+"""
+OFFER = r"\b(?:get|have|want) (?:it|them|your|packages?) (?:\w+ ){0,2}(?:delivered|shipped)\b"
+NOT_YET = r"""
+    (?:\bnot|n't)(?: yet| been){0,2} (?:shipped|dispatched|arrived|refunded|picked up|ready)\b
+    |\balmost ready\b
+"""
+BACKORDER = r"""
+    \b(?:temporarily|currently) (?:out of stock|unavailable)
+    |\b(?:out of stock|unavailable)(?=.{0,60}\b(?:back-?order|delay))
+"""
 HYPOTHETICAL_CLAUSE = compile_pattern(
-    "|".join((QUESTION, CONDITION, PROMISE, POSSIBILITY, POLICY, NOT_YET))
+    "|".join((QUESTION, CONDITION, PROMISE, POSSIBILITY, POLICY, OFFER, NOT_YET, BACKORDER))
 )
+# These mean "shipped", although their verbs announce a delivery elsewhere.
+CARRIER_HANDOVER = compile_pattern(r"""
+    \b(?:delivered|handed(?: over)?) to (?:the |our )?(?:carrier|courier)\b
+    |\b(?:package|parcel|shipment) (?:has been|was) picked up
+""")
 
 
 def match_topic(sentence: str) -> Topic | None:
-    statement = HYPOTHETICAL_CLAUSE.sub("", sentence)
+    statement = CARRIER_HANDOVER.sub("shipped", HYPOTHETICAL_CLAUSE.sub("", sentence))
     topics = (topic for topic, pattern in TOPIC_PATTERNS.items() if pattern.search(statement))
     return next(topics, None)

@@ -2,12 +2,13 @@
 
 from bisect import bisect
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from itertools import pairwise, zip_longest
 
-from flipcrate.parsing.receipt.sections import CANCELED_STATUS, Section, match_heading
+from flipcrate.parsing.receipt.sections import CANCELED_STATUS, Section, get_next_section
 from flipcrate.parsing.receipt.summary_rows import Charge, classify_label
 from flipcrate.parsing.receipt.tokens import Token, TokenType
+from flipcrate.parsing.receipt.wording import can_be_itemized_title
 from flipcrate.parsing.text import compile_pattern
 
 MAX_CONSECUTIVE_NOTES = 5
@@ -16,6 +17,7 @@ MAX_DEPTH_DIFFERENCE = 4
 TEXT_TYPES = (TokenType.NAME, TokenType.NOTE)
 # An item's own "Total" or "Refunded" is its price. Its shipping or discount is not.
 PRICE_CHARGES = (Charge.UNKNOWN, Charge.SUBTOTAL, Charge.TOTAL, Charge.REFUND)
+BARE_SKU = compile_pattern(r"[a-z]{2,4}-?\d{5,}")
 OTHER_PRICE_LABEL = compile_pattern(r"""
     (?:was|reg\.?|regular(?:ly)?|list|msrp|rrp|orig\.?|original(?:ly)?|retail|typical
     |(?:you )?saved?|comp(?:\.|are|arable)? (?:at|value))(?: price)?:?
@@ -61,9 +63,11 @@ def split_runs(
     run: list[Token] = []
     note_count = 0
     for index, token in enumerate(tokens):
-        heading = match_heading(token.text) if token.type in TEXT_TYPES else None
+        heading = get_next_section(section, token.text) if token.type in TEXT_TYPES else None
         note_count = note_count + 1 if token.type is TokenType.NOTE else 0
-        if heading or token.type is TokenType.ADDRESS or index in summary_indexes:
+        if index not in summary_indexes and is_itemized_title(tokens, index):
+            run.append(replace(token, type=TokenType.NAME))
+        elif heading or token.type is TokenType.ADDRESS or index in summary_indexes:
             yield section, run
             section, run = heading or section, []
         elif note_count > MAX_CONSECUTIVE_NOTES:
@@ -72,6 +76,19 @@ def split_runs(
         else:
             run.append(token)
     yield section, run
+
+
+def is_itemized_title(tokens: Sequence[Token], index: int) -> bool:
+    """Return whether tokens[index] is text that starts a container and has a quantity next."""
+    if index + 1 == len(tokens) or tokens[index].type not in (*TEXT_TYPES, TokenType.ADDRESS):
+        return False
+    token, next_token = tokens[index : index + 2]
+    is_quantity = next_token.type is TokenType.QUANTITY or (
+        next_token.type is TokenType.NUMBER and is_detail(next_token)
+    )
+    line, next_line = token.line, next_token.line
+    is_nested = line is next_line or line.shared_depth < next_line.shared_depth
+    return is_quantity and is_nested and can_be_itemized_title(token.text)
 
 
 def remove_other_amounts(run: list[Token]) -> list[Token]:
@@ -165,6 +182,9 @@ def continues_block(previous: Block, block: Block) -> bool:
         return False
     if {token.text for token in previous.head} & {token.text for token in block.head}:
         return False
+    # An unlabelled SKU can separate the line total from the quantity and unit price.
+    if all(BARE_SKU.fullmatch(token.text) for token in block.head):
+        return not previous.list_details(TokenType.QUANTITY)
     inner_depth = min(token.line.shared_depth for token in previous.details if is_detail(token))
     is_in_same_container = block.head[0].line.shared_depth >= inner_depth - MAX_DEPTH_DIFFERENCE
     return is_in_same_container and not previous.list_detail_types() & block.list_detail_types()

@@ -8,8 +8,8 @@ from flipcrate.parsing.amounts import FREE, ZERO
 from flipcrate.parsing.receipt.blocks import Block, is_detail
 from flipcrate.parsing.receipt.sections import Section
 from flipcrate.parsing.receipt.titles import find_title_index, read_title
-from flipcrate.parsing.receipt.tokens import Token, TokenType
-from flipcrate.parsing.receipt.wording import is_variant
+from flipcrate.parsing.receipt.tokens import QUANTITY_LABEL, Token, TokenType
+from flipcrate.parsing.receipt.wording import MAX_TITLE_LENGTH, is_variant
 from flipcrate.parsing.text import compile_pattern
 
 MAX_VARIANT_LENGTH = 100
@@ -17,6 +17,7 @@ MAX_SKU_LENGTH = 64
 MAX_PRICE_COUNT = 6
 UNIT_PRICE_PREFIX = compile_pattern(r"(?:unit (?:price|cost)|price (?:each|per \w+)|each):?|[x×@]")
 UNIT_PRICE_SUFFIX = compile_pattern(r"(?:ea|each|per (?:item|unit))\b(?!:)")
+QUANTITY_WORD = compile_pattern(QUANTITY_LABEL)
 SIZE = compile_pattern(r"(?:[a-z]{1,2} ?)?\d{1,2}(?:\.\d)?(?: ?[a-z]{1,2})?|\d?x*[sml]")
 PRODUCT_CODE = compile_pattern(r"^(?=\S*\d)[\w.-]{6,}$|\d{5}")
 # A quantity printed like an amount: "3.00".
@@ -51,6 +52,8 @@ def read_listing(block: Block) -> Listing:
     quantity = find_quantity(block, title_index, prices)
     if quantity is None:
         title, quantity = split_trailing_quantity(title, prices)
+    elif lot_count := find_lot_count(block, title_index):
+        title, quantity = block.head[title_index].line.text[:MAX_TITLE_LENGTH], lot_count
     property_types = {TokenType.VARIANT, TokenType.SKU, TokenType.PROPERTY}
     return Listing(
         title=title,
@@ -84,6 +87,16 @@ def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -
     # Of "Size | Qty" or "Ordered | Shipped", the last column counts, unless the prices prove one.
     proven_numbers = [each for each in decimal_numbers + numbers if find_unit_price(prices, each)]
     return next(reversed(proven_numbers or numbers), None)
+
+
+def find_lot_count(block: Block, title_index: int) -> int | None:
+    """Return the 2 of "Toploaders x25" above "Qty: 2", where the 25 is part of the title."""
+    quantities = block.list_details(TokenType.QUANTITY)
+    if [bool(QUANTITY_WORD.search(each.line.text)) for each in quantities] != [False, True]:
+        return None
+    lot_size, lot_count = quantities
+    is_in_title = lot_size.line is block.head[title_index].line
+    return int(lot_count.text) if is_in_title and lot_size.text != lot_count.text else None
 
 
 def split_trailing_quantity(title: str, prices: tuple[Decimal, ...]) -> tuple[str, int | None]:

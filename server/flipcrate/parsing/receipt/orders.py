@@ -23,7 +23,7 @@ from flipcrate.parsing.schema_org import MarkupOrder
 @dataclass(frozen=True, kw_only=True)
 class OrderContext:
     kind: EmailKind
-    # True if the email says that it concerns only some of the order's lines.
+    # True if the email says that it cancels only some of the order's lines.
     is_partial: bool
     # The currency of an amount that names none.
     default_currency: str
@@ -108,6 +108,8 @@ def read_order(order_number: str, tokens: list[Token], context: OrderContext) ->
     if markup:
         summary = apply_markup(summary, markup)
     listings, canceled_listings = split_listings(read_listings(tokens, summary), context.kind)
+    if context.kind is EmailKind.ORDER:
+        listings = price_only_listing(listings, summary)
     reconciliation = reconcile_items(listings, summary, context.prints_unit_prices)
     # The markup of later emails repeats the whole order, whichever lines they ship or cancel.
     if markup and markup.listings and context.kind is EmailKind.ORDER:
@@ -136,6 +138,14 @@ def read_order(order_number: str, tokens: list[Token], context: OrderContext) ->
         refund_amount=summary.refund if context.kind is EmailKind.REFUND else None,
         needs_review=needs_review_by_kind.get(context.kind, False),
     )
+
+
+def price_only_listing(listings: list[Listing], summary: Summary) -> list[Listing]:
+    """A marketplace prints the price of an order's single item only as the subtotal."""
+    if len(listings) != 1 or listings[0].prices or not summary.subtotal:
+        return listings
+    [listing] = listings
+    return [replace(listing, prices=(summary.subtotal,))] if listing.is_itemized else listings
 
 
 def apply_markup(summary: Summary, markup: MarkupOrder) -> Summary:

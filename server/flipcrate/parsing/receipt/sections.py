@@ -28,22 +28,23 @@ HEADINGS = {
         |^(?:we recommend|top picks|trending|best ?sellers|buy it again|recently viewed|inspired by
         |(?:similar|popular|sponsored|featured) (?:items|products)|sponsored$
         |complete (?:the|your) (?:look|set)|more to (?:love|explore|consider)
-        |(?:keep|continue) shopping|(?:explore|discover) more)
+        |(?:keep|continue) shopping|(?:explore|discover|shop) (?:more|similar)|customers love)
     """,
     Section.REMAINING: rf"""
         ^(?:the |your )?(?:other|remaining|unshipped|backordered|pending)
         \ (?:{ITEMS}|shipments?|packages?)\b(?! will| may)
         |^(?:also in|(?:the )?rest of|still (?:in|on)) (?:your|this) order:?$
-        |^(?:{ITEMS} )?(?:(?:previously|already|not yet|yet to be) (?:shipped|delivered)
+        |^(?:{ITEMS} |what's )?(?:(?:previously|already|not yet|yet to be) (?:shipped|delivered)
         |still (?:to come|to ship|processing|coming|being \w+|on (?:the|its|their) way)
         |(?:shipping|arriving|coming) (?:later|soon)|(?:not in this|in (?:other|another)) \w+)
-        (?: {ITEMS})?\W?$
-        |^{ITEMS} (?:shipping|shipped|arriving) separately
+        (?: {ITEMS})?(?: \(\d+\))?\W?$
+        |^(?:{ITEMS} (?:shipping|shipped|arriving)|shipping) separately
     """,
     Section.CANCELED: rf"""
         ^(?:(?:cancell?ed|removed|unavailable|out[ -]of[ -]stock) {ITEMS}
         |(?:\d+ )?{ITEMS} (?:cancell?ed|removed|unavailable|no longer available))(?: \(\d+\))?\W?$
         |\b(?:following|these|this) {ITEMS} (?:\w+ ){{1,2}}cancell?ed:$
+        |^(?:here's )?what(?:'s| was| we| you)(?: been)? cancell?ed\W?$
     """,
     Section.MAIN: rf"""
         ^(?:(?:your )?(?:order|purchase|shipment|package|{ITEMS}) (?:summary|details|contents)
@@ -56,6 +57,14 @@ HEADINGS = {
 HEADING_PATTERNS = {section: compile_pattern(heading) for section, heading in HEADINGS.items()}
 # Marks one item, whereas a heading applies to every item below it.
 CANCELED_STATUS = compile_pattern(r"(?:status: )?(?:cancell?ed|refunded|out of stock|unavailable)")
+ORDER_HEADER = compile_pattern(r"\border ?(?:#|(?:number|no|id|date)\b)")
+
+
+def get_next_section(section: Section, text: str) -> Section | None:
+    """Return the section that `text` starts. A "Best sellers" above the order was a menu entry."""
+    if section is Section.RECOMMENDED and ORDER_HEADER.search(text):
+        return Section.UNTITLED
+    return match_heading(text)
 
 
 def match_heading(text: str) -> Section | None:

@@ -1,7 +1,7 @@
 """Reads an order's cost summary: subtotal, tax, shipping, discounts, gift cards and total."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from decimal import Decimal
 from itertools import product
@@ -21,7 +21,8 @@ TOTAL_CHARGES = (Charge.PAYMENT, Charge.TOTAL, Charge.GRAND_TOTAL)
 ITEM_TOKEN_TYPES = (TokenType.QUANTITY, TokenType.SKU, TokenType.VARIANT)
 STATED_TOTAL = compile_pattern(r"\b(?:order|your|a) total (?:is|was|of|comes to) ")
 STATED_REFUND = compile_pattern(r"""
-    \brefund(?:ed)?(?: you| of| for| totaling| in the amount of)? (?=[$£€\d])
+    \b(?:refund(?:ed)?|credited)(?: you| of| for| totaling| in the amount of)?
+    \ (?=(?-i:[A-Z]{0,3}) ?[$£€\d])
     |(?=[$£€][\d.,]{1,12} (?:[a-z]+ ){0,3}(?:refund|credited))
 """)
 
@@ -62,7 +63,7 @@ def read_summary(tokens: Sequence[Token]) -> Summary:
     rows = list(list_rows(tokens))
     table = max(reversed(group_tables(rows, tokens)), key=rank_table, default=[])
     total_rows = list_totals(table) or list_totals(rows)
-    readings = [(summarize_table(table, total_row), total_row) for total_row in total_rows]
+    readings = [(explain_total(table, total_row), total_row) for total_row in total_rows]
     summary = max(readings, key=rank_reading)[0] if readings else summarize_table(table, None)
     stated_total = find_stated_amount(tokens, STATED_TOTAL) if summary.total is None else None
     return replace(
@@ -128,9 +129,37 @@ def rank_table(table: list[Row]) -> tuple[int, bool, bool]:
     return len(charges), Charge.GRAND_TOTAL in charges, Charge.TOTAL in charges
 
 
-def rank_reading(reading: tuple[Summary, Row]) -> tuple[bool, int]:
+def rank_reading(reading: tuple[Summary, Row]) -> tuple[bool, bool, int]:
     summary, total_row = reading
-    return summary.explains_total(summary.total), TOTAL_CHARGES.index(total_row.charge)
+    is_explained = summary.explains_total(summary.total)
+    # A running total above the tax and shipping rows adds up too.
+    includes_charges = is_explained and bool(summary.tax or summary.shipping)
+    return is_explained, includes_charges, TOTAL_CHARGES.index(total_row.charge)
+
+
+def explain_total(table: list[Row], total_row: Row) -> Summary:
+    """Summarize the first reading of `table` that adds up to `total_row`, else the literal one."""
+    summaries = (summarize_table(rows, total_row) for rows in list_table_readings(table, total_row))
+    explained_summaries = (each for each in summaries if each.explains_total(each.total))
+    return next(explained_summaries, None) or summarize_table(table, total_row)
+
+
+def list_table_readings(table: list[Row], total_row: Row) -> Iterator[list[Row]]:
+    yield table
+    if len(table) > MAX_ROW_COUNT:
+        return
+    for index, row in enumerate(table):
+        if row is not total_row and (alternative := reinterpret_row(row, table[index + 1 :])):
+            yield [*table[:index], alternative, *table[index + 1 :]]
+
+
+def reinterpret_row(row: Row, next_rows: list[Row]) -> Row | None:
+    """A discount can lack its minus sign, and a subtotal can be labelled "Order total"."""
+    if row.charge is Charge.UNKNOWN:
+        return replace(row, charge=Charge.DISCOUNT)
+    precedes_charge = any(each.charge in (Charge.TAX, Charge.SHIPPING) for each in next_rows)
+    is_subtotal = row.charge in TOTAL_CHARGES and precedes_charge
+    return replace(row, charge=Charge.SUBTOTAL) if is_subtotal else None
 
 
 def summarize_table(table: list[Row], total_row: Row | None) -> Summary:

@@ -36,15 +36,18 @@ CHARGE_LABELS = {
     Charge.INFORMATION: r"""
         ^(?:grand |order )?total (?:before|exc|net)|remaining|^you sa|^(?:includes|including)\b
     """,
-    Charge.REFUND: r"^(?:(?:total|estimated|amount) )*refund(?:ed)?(?: total| amount| issued)?$",
-    Charge.GIFT_CARD: r"gift ?(?:card|certificate)|(?:store|merchandise|account) credit",
+    Charge.REFUND: r"""
+        ^(?:(?:total|estimated|amount|your) )*refund(?:ed)?(?: total| amount| issued)?(?:$| to\b)
+    """,
+    Charge.GIFT_CARD: r"gift ?(?:card|certificate)|shop card|(?:store|merchandise|account) credit",
     Charge.SUBTOTAL: r"""
-        \bsub ?total|^(?:items?|merchandise|products?|goods|cart|basket) total$
-        |^(?:total )?(?:items|merchandise)$
+        \bsub ?total|^(?:items?|merchandise|products?|goods|cart|basket) (?:total|value)$
+        |^(?:total )?(?:items|merchandise|products)$|^order value$
     """,
     Charge.GRAND_TOTAL: r"""
         ^(?:(?:your|estimated|est|new|final) )?(?:(?:grand|order|purchase|invoice) total
-        |total (?:for (?:this )?)?(?:order|transaction)|order amount)(?: amount| is| inc\w* \w+)?$
+        |total (?:for (?:this )?)?(?:order|purchase|transaction)|order amount)
+        (?: amount| value| cost| is| inc\w* \w+)?$
     """,
     Charge.TOTAL: r"""
         ^(?:(?:your|estimated|est|new|final|shipment) )?total
@@ -52,8 +55,8 @@ CHARGE_LABELS = {
         |^gesamt(?:summe|betrag)?$
     """,
     Charge.PAYMENT: r"""
-        ^(?:(?:total|amount) )+(?:paid|charge[ds]?|billed|due|payment)\b|^you pa(?:y|id)$
-        |^payment (?:total|amount)$|^balance due$|^paid\b
+        ^(?:(?:total|amount) )+(?:paid|charge[ds]?|billed|due|payment|payable)\b|^you pa(?:y|id)$
+        |^payment (?:total|amount)$|^balance due$|^(?:paid|charged)\b
     """,
     Charge.DISCOUNT: r"discount|saving|coupon|promo|voucher|reward|\bapplied\b",
     Charge.TAX: r"\b(?:tax|taxes|vat|[ghpq]st|duty|duties)\b",
@@ -103,7 +106,17 @@ def list_rows(tokens: Sequence[Token]) -> Iterator[Row]:
             label_indexes = label_indexes or [find_nearest_label(tokens, text_indexes)]
             for label_index, amount_index in zip(label_indexes, indexes, strict=False):
                 charge = classify_label(tokens[label_index])
-                yield Row(charge, amounts[amount_index], label_index, amount_index)
+                is_waived = charge is Charge.SHIPPING and precedes_zero(tokens, amount_index)
+                paid_index = amount_index + is_waived
+                yield Row(charge, amounts[paid_index], label_index, paid_index)
+
+
+def precedes_zero(tokens: Sequence[Token], index: int) -> bool:
+    """Return whether tokens[index] is the first amount of a line such as "$6.95 FREE"."""
+    return any(
+        token.line is tokens[index].line and (amount := get_amount(token)) and not amount.value
+        for token in tokens[index + 1 : index + 2]
+    )
 
 
 def find_stacked_labels(
@@ -123,9 +136,11 @@ def find_nearest_label(tokens: Sequence[Token], text_indexes: list[int]) -> int:
     amount_line = tokens[text_indexes[-1] + 1].line
     for index in reversed(text_indexes[-1 - MAX_REMARK_COUNT :]):
         token = tokens[index]
-        if classify_label(token) not in (Charge.UNKNOWN, Charge.INFORMATION):
+        charge = classify_label(token)
+        if charge not in (Charge.UNKNOWN, Charge.INFORMATION):
             return index
+        is_remark = token.type is TokenType.NOTE or charge is Charge.INFORMATION
         is_in_label_cell = token.line.shared_depth > amount_line.shared_depth
-        if token.type is not TokenType.NOTE and not is_in_label_cell:
+        if not is_remark and not is_in_label_cell:
             break
     return text_indexes[-1]

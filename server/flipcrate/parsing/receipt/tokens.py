@@ -40,7 +40,10 @@ class Token:
 
 
 MAX_TOKEN_COUNT = 3000
-QUANTITY_LABEL = r"(?:qty|quantit\w{1,3})\.?(?: (?:ordered|shipped|cancell?ed))?"
+QUANTITY_LABEL = r"""
+    (?<!total )(?:qty|quantit\w{1,3}|units(?=:))\.?
+    (?: (?:ordered|purchased|shipped|delivered|cancell?ed|returned|refunded))?
+"""
 FIELD_LABELS = {
     TokenType.VARIANT: r"(?:shoe |product |item )?(?:size|colou?r|width|variant|variation|flavor)",
     TokenType.SKU: r"""
@@ -62,11 +65,12 @@ FIELD = compile_pattern(rf"""
     (?: ?[:=] ?|(?<=[#.]) ?|(?:(?<=^size)|(?<=^sku)|(?<=^style)) (?=\S*\d|\w{{1,3}}\b))
 """)
 QUANTITY = compile_pattern(rf"""
-    \(?\b{QUANTITY_LABEL} ?[:=]? ?\(?(\d{{1,4}})(?:\.0+)?(?![.,]?\d)\)?
+    \(?\b(?:{QUANTITY_LABEL}) ?[:=-]? ?[(x]?(\d{{1,4}})(?:\.0+)?(?![.,]?\d)\)?
     |× ?(\d{{1,4}})(?: of \d+)?(?=$| ?[=$£€(]| -)
     |(?:^|(?<=\D )|\((?=x ?\d+\)))(?-i:x) ?(\d{{1,3}})\)?$
+    |^x (\d{{1,3}})$|^(\d{{1,3}}) ?(?-i:[x×])$
     |\bx ?(\d{{1,3}})(?= ?(?:[=@-] ?)?[$£€])
-    |(?<![\w.,$£€])(\d{{1,3}}) ?(?=[x×@] ?\(?[$£€])
+    |(?<![\w.,$£€])\(?(\d{{1,3}})\)? ?(?=[x×@] ?\(?[$£€])|^(\d{{1,3}}) (?=at [$£€])
 """)
 LEADING_QUANTITY = compile_pattern(r"(\d{1,3})(?: ?[x×]| of:?) (?=[^\d$£€])")
 # Cheap tests that spare most lines the full patterns.

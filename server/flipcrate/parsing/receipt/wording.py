@@ -6,8 +6,8 @@ from flipcrate.parsing.text import compile_pattern, split_word_list
 
 MAX_TITLE_LENGTH = 300
 WORD = re.compile(r"[^\W\d_]{2,}")
-# A title without any word, such as "990v6" or "2002R".
-MODEL_NAME = re.compile(r"\d{3,4}[A-Za-z]\d?")
+# A title without any word but template words, such as "990v6" or "New Balance 550".
+MODEL_NAME = compile_pattern(r"\d{3,4}[a-z]\d?|new balance \w.*")
 
 # A line made only of these words names no product.
 TEMPLATE_WORDS = split_word_list("""
@@ -35,7 +35,7 @@ TEMPLATE_WORDS = split_word_list("""
     september oct october nov november dec december st nd rd th
 """)
 GREETING = r"""
-    (?:hi|hey|hello|dear)\b.{0,30}[,!]$
+    (?:hi|hey|hello|dear)\b.{0,30}[,!]$|(?:hi|dear) \w+$
     |thank(?:s| you)(?:$|[,!.]| again| for (?:your|\w+ing (?:with|at|from|us)))
 """
 FULFILLMENT_NOTE = r"""
@@ -82,6 +82,12 @@ def is_sentence(text: str) -> bool:
 
 def can_be_title(text: str) -> bool:
     return len(text) <= MAX_TITLE_LENGTH and not is_template_text(text) and not is_sentence(text)
+
+
+def can_be_itemized_title(text: str) -> bool:
+    """Beside a quantity, a title may also read like a sentence, a question or an address."""
+    is_store_wording = is_template_text(text.rstrip("?")) or PERSONAL_WORD.search(text)
+    return len(text) <= MAX_TITLE_LENGTH and not is_store_wording
 
 
 def is_template_text(text: str) -> bool:
