@@ -1,14 +1,52 @@
-import { fillParcel } from "../support/labels";
+import {
+    createSaleToShip,
+    createSenderPlace,
+    fillParcel,
+} from "../support/labels";
 import { joinTeam } from "../support/teams";
 
 const UNLABELED_SALE_QUERY = `SELECT id AS saleId FROM sales
     WHERE shipState = 'to_pack' AND id NOT IN (SELECT saleId FROM labels)`;
+const LONG_TITLE =
+    "Pokémon Trading Card Game: Scarlet & Violet Prismatic Evolutions Pokémon Center Exclusive Elite Trainer Box, 11 Boosters";
 const packerHome = { role: "packer", route: "PackerHome" };
 const packerScanner = { role: "packer", route: "Scanner" };
 
 async function scanCode(phone, code) {
     await phone.callPreview("showBarcode", code);
     await phone.getText(/^Sales? found/).waitFor();
+}
+
+async function showRefusal(phone) {
+    const owner = await phone.signIn({ plan: "basic" });
+    await createSenderPlace(owner);
+    const saleId = await createSaleToShip(owner, {
+        title: LONG_TITLE,
+        buyerStreet: "PO Box 12",
+    });
+    await phone.callPreview("openRoute", {
+        name: "LabelForm",
+        params: { saleId },
+    });
+    await fillParcel(phone);
+    await phone.page.getByRole("radio", { name: /^UPS/ }).click();
+    await phone.pressButton(/^Buy label for/);
+    await phone.getText("No label was bought").waitFor();
+}
+
+async function showRejectedEdit(phone) {
+    const { owner } = await joinTeam(phone, "packer");
+    await createSaleToShip(owner, { title: LONG_TITLE });
+    await phone.getButton("Mark packed").waitFor();
+    await phone.setControls({ isOffline: true });
+    await phone.pressButton("Mark packed");
+    await phone.getButton("Mark shipped").waitFor();
+    await phone.callPreview(
+        "executeSql",
+        `UPDATE mutations SET changedFields = '{"shipState": "boxed"}'`,
+    );
+    await phone.setControls({ isOffline: false });
+    await phone.getButton("Discard").waitFor();
 }
 
 export const labelScreens = [
@@ -35,6 +73,7 @@ export const labelScreens = [
         paramsQuery: UNLABELED_SALE_QUERY,
         prepare: fillParcel,
     },
+    { name: "labels-refusal", role: null, prepare: showRefusal },
     {
         name: "labels-recipient",
         route: "LabelRecipient",
@@ -57,6 +96,7 @@ export const labelScreens = [
         role: null,
         prepare: phone => joinTeam(phone, "packer"),
     },
+    { name: "packer-rejected-edit", role: null, prepare: showRejectedEdit },
     {
         name: "packer-label",
         ...packerHome,

@@ -1,9 +1,13 @@
-import { createLot, getPastDay } from "./sales";
+import { createLot, getPastDay, ITEM_TITLE } from "./sales";
 import { createOwnerAccount } from "./teams";
 
 /** Creates an unshipped sale with a buyer's address, and returns its ID. */
-export async function createSaleToShip(account, fields) {
+export async function createSaleToShip(
+    account,
+    { title = ITEM_TITLE, ...fields } = {},
+) {
     const lot = await createLot(account, {
+        title,
         variant: "Sealed",
         barcode: "012345678905",
     });
@@ -26,13 +30,18 @@ export async function createSaleToShip(account, fields) {
     return sale.id;
 }
 
-/** Buys the cheapest label through the API, and returns it. */
-export async function buyLabel({ apiClient, createRow }, saleId) {
-    const place = await createRow("places", {
+export function createSenderPlace(account) {
+    return account.createRow("places", {
         label: "Home",
         addressText: "418 Alder Row, Columbus, OH",
         postalCode: "43215",
     });
+}
+
+/** Buys the cheapest label through the API, and returns it. */
+export async function buyLabel(account, saleId) {
+    const { apiClient } = account;
+    const place = await createSenderPlace(account);
     const { data: rates } = await apiClient.post("/labels/rates", {
         saleId,
         placeId: place.id,

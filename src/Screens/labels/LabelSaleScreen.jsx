@@ -1,8 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 
+import AppText from "../../Components/AppText";
 import EmptyState from "../../Components/EmptyState";
 import CardList from "../../Components/layout/CardList";
 import ScreenLayout from "../../Components/layout/ScreenLayout";
+import PostalAddress from "../../Components/privacy/PostalAddress";
 import { usePagedQuery } from "../../Database/hooks";
 import { listUnlabeled } from "../../Database/shipments";
 import { useCapabilitiesStore } from "../../stores/capabilitiesStore";
@@ -23,6 +25,17 @@ const LabelSaleScreen = ({ navigation, route }) => {
                     <SoldItemRow
                         isMultiline
                         sale={sale}
+                        trailing={
+                            Boolean(sale.buyerCity) && (
+                                <AppText
+                                    variant="caption"
+                                    color="textSecondary"
+                                >
+                                    <PostalAddress address={sale.buyerCity} />
+                                </AppText>
+                            )
+                        }
+                        hasChevron
                         onPress={() =>
                             navigation.popTo(formRouteName, { saleId: sale.id })
                         }
