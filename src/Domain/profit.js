@@ -52,7 +52,7 @@ export function calculateReturnPercent(amounts) {
 }
 
 /** -12 → "−12%" */
-export function formatReturnPercent(percent) {
+export function formatPercent(percent) {
     return `${percent < 0 ? "−" : ""}${formatNumber(Math.abs(percent))}%`;
 }
 

@@ -16,7 +16,7 @@ import {
     describeUncostedSales,
 } from "../../Domain/netProfit";
 import { formatMonthName } from "../../Domain/periods";
-import { formatReturnPercent } from "../../Domain/profit";
+import { formatPercent } from "../../Domain/profit";
 import { openRoute } from "../../Routes/navigation";
 import TrendBars from "./TrendBars";
 
@@ -36,7 +36,7 @@ const TrendDetails = ({ trend }) => {
                 <StatusPill
                     tone="accent"
                     icon={changePercent < 0 ? TrendingDown : TrendingUp}
-                    label={formatReturnPercent(changePercent)}
+                    label={formatPercent(changePercent)}
                 />
             )}
             <AppText variant="caption" color="onPrimary">

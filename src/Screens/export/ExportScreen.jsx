@@ -19,7 +19,7 @@ import { getElapsedRange, getYear } from "../../Domain/periods";
 import { getCurrentPlan } from "../../Domain/plans";
 import { useSyncStore } from "../../stores/syncStore";
 import { usePaidPlanCheck } from "../plan/usePaidPlanCheck";
-import UncostedSalesBanner from "../profit/UncostedSalesBanner";
+import UncostedSalesBanner from "../sales/UncostedSalesBanner";
 import DataSetOptions from "./DataSetOptions";
 import RangeFields from "./RangeFields";
 

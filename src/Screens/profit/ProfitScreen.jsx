@@ -6,10 +6,10 @@ import { useTotalsQuery } from "../../Database/hooks";
 import { getYearProfit } from "../../Database/netProfit";
 import { listProductProfits } from "../../Database/productProfits";
 import { getYear } from "../../Domain/periods";
+import UncostedSalesBanner from "../sales/UncostedSalesBanner";
 import MonthCard from "./MonthCard";
 import NoSalesState from "./NoSalesState";
 import TopItemsTable from "./TopItemsTable";
-import UncostedSalesBanner from "./UncostedSalesBanner";
 import YearHeader from "./YearHeader";
 
 const TOP_ITEM_COUNT = 5;

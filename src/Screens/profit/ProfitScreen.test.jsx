@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildExpense } from "../../../test/factories/expenses";
 import { buildLot } from "../../../test/factories/inventory";
 import { buildSale } from "../../../test/factories/sales";
-import { flushUpdates, pressButton, renderApp } from "../../../test/renderApp";
+import { pressButton, renderApp } from "../../../test/renderApp";
 import { PAGE_SIZE } from "../../Database/rows";
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };

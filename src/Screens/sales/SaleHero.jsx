@@ -9,7 +9,7 @@ import {
     calculateProfit,
     calculateReturnPercent,
     combineEntries,
-    formatReturnPercent,
+    formatPercent,
 } from "../../Domain/profit";
 
 /** A sale's profit after its refunds. `sale` is undefined while it loads. */
@@ -38,7 +38,7 @@ const SaleHero = ({ sale }) => {
                     <StatusPill
                         tone="accent"
                         icon={profit < 0 ? TrendingDown : TrendingUp}
-                        label={`${formatReturnPercent(returnPercent)} return`}
+                        label={`${formatPercent(returnPercent)} return`}
                     />
                 </View>
             )}

@@ -9,7 +9,7 @@ import {
     calculateProfit,
     calculateReturnPercent,
     combineEntries,
-    formatReturnPercent,
+    formatPercent,
 } from "../../Domain/profit";
 import { describeVenue } from "../../Domain/sales";
 import { formatNumber } from "../../Domain/text";
@@ -34,7 +34,7 @@ function buildAmountFigures(amounts, currency) {
             { label: "Sold", value: formatMoney(amounts.revenue, currency) },
             returnPercent !== null && {
                 label: "Return",
-                value: formatReturnPercent(returnPercent),
+                value: formatPercent(returnPercent),
             },
         ].filter(Boolean),
     };
@@ -44,9 +44,7 @@ function buildPrivateFigures(amounts, sale, calendar) {
     const returnPercent = calculateReturnPercent(amounts);
     return {
         headline:
-            returnPercent === null
-                ? "Sold"
-                : formatReturnPercent(returnPercent),
+            returnPercent === null ? "Sold" : formatPercent(returnPercent),
         caption:
             returnPercent === null
                 ? "Another one out the door"

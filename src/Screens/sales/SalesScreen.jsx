@@ -3,7 +3,6 @@ import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import Tag from "lucide-react-native/icons/tag";
 import { StyleSheet, View } from "react-native";
-import Banner from "../../Components/Banner";
 import EmptyState from "../../Components/EmptyState";
 import FilterChips from "../../Components/FilterChips";
 import CardList from "../../Components/layout/CardList";
@@ -19,8 +18,8 @@ import { countSales } from "../../Database/sales";
 import { formatDayHeading } from "../../Domain/dateLabels";
 import { getMonth } from "../../Domain/dates";
 import { SHIP_STATES } from "../../Domain/shipStates";
-import { formatCount } from "../../Domain/text";
 import LedgerEntryRow from "./LedgerEntryRow";
+import UncostedSalesBanner from "./UncostedSalesBanner";
 
 const FILTERS = [
     { value: "all", label: "All" },
@@ -99,16 +98,8 @@ const SalesScreen = ({ navigation, route }) => {
                 value={filter}
                 onChange={setFilter}
             />
-            {filter === "all" && counts?.needsCost > 0 && (
-                <Banner
-                    tone="warning"
-                    title={`${formatCount(counts.needsCost, "sale needs", "sales need")} a cost`}
-                    message="Not counted in profit yet."
-                    action={{
-                        label: "Show",
-                        onPress: () => setFilter("needsCost"),
-                    }}
-                />
+            {filter === "all" && (
+                <UncostedSalesBanner saleCount={counts?.needsCost} />
             )}
         </View>
     );
