@@ -83,7 +83,7 @@ def add_orders(email: ParsedEmail, layout: Layout, markup: Markup, is_partial: b
     retailer = identify_retailer(email.headers)
     if not retailer.name:
         return email
-    markup_orders = {normalize_order_number(each.order_number): each for each in markup.orders}
+    markup_orders = {normalize_order_number(order.order_number): order for order in markup.orders}
     mentions = find_order_mentions(email.headers.subject, layout, retailer.order_number_pattern)
     mentioned_keys = {normalize_order_number(mention.order_number) for mention in mentions}
     if not mentioned_keys.issuperset(markup_orders):
@@ -109,7 +109,9 @@ def add_shipments(
         sender_carrier=get_carrier_by_domain(email.headers.sender),
         order_numbers=[order.order_number for order in email.orders],
     )
-    shipments = {each.tracking_number: each for each in (*printed_shipments, *markup.shipments)}
+    shipments = {
+        shipment.tracking_number: shipment for shipment in (*printed_shipments, *markup.shipments)
+    }
     return replace(email, shipments=tuple(shipments.values()))
 
 

@@ -69,8 +69,12 @@ def find_order_mentions(subject: str, layout: Layout, retailer_pattern: str) -> 
 
 def keep_similar_numbers(mentions: list[OrderMention], subject: str) -> list[OrderMention]:
     """One store's order numbers are equally long. Another length is another kind of reference."""
-    primary = next((each for each in mentions if each.order_number in subject), mentions[0])
-    return [each for each in mentions if len(each.order_number) == len(primary.order_number)]
+    primary = next(
+        (mention for mention in mentions if mention.order_number in subject), mentions[0]
+    )
+    return [
+        mention for mention in mentions if len(mention.order_number) == len(primary.order_number)
+    ]
 
 
 def find_unlabelled_number(subject: str, layout: Layout, retailer_pattern: str) -> str:

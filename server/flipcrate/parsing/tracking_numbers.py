@@ -99,7 +99,14 @@ def detect_carrier(tracking_number: str) -> str:
 
 
 def match_carrier(number: str) -> str:
-    return next((each.carrier for each in NUMBER_FORMATS if each.accepts_number(number)), "")
+    return next(
+        (
+            number_format.carrier
+            for number_format in NUMBER_FORMATS
+            if number_format.accepts_number(number)
+        ),
+        "",
+    )
 
 
 def list_embedded_numbers(barcode: str) -> list[tuple[str, str]]:

@@ -106,7 +106,10 @@ def find_body_announcement(headline: str, layout: Layout) -> Announcement | None
 def find_parcel_announcement(layout: Layout) -> Announcement | None:
     """Shipping mail also recalls that the order was placed, and lists its canceled lines."""
     announcements = list_announcements(list_opening_sentences(layout))
-    return next((each for each in announcements if each.topic not in ORDER_TOPICS), None)
+    return next(
+        (announcement for announcement in announcements if announcement.topic not in ORDER_TOPICS),
+        None,
+    )
 
 
 def list_opening_sentences(layout: Layout) -> list[str]:
@@ -127,10 +130,14 @@ def list_opening_sentences(layout: Layout) -> list[str]:
 
 
 def list_announcements(sentences: Iterable[str]) -> list[Announcement]:
-    return [Announcement(topic, each) for each in sentences if (topic := match_topic(each))]
+    return [
+        Announcement(topic, sentence) for sentence in sentences if (topic := match_topic(sentence))
+    ]
 
 
 def find_return_refund(announcements: list[Announcement], subject: str) -> Announcement:
     """A return's parcel travels to the store, so only its refund concerns the order."""
-    refunds = (each for each in announcements if each.topic is Topic.REFUNDED)
+    refunds = (
+        announcement for announcement in announcements if announcement.topic is Topic.REFUNDED
+    )
     return next(refunds, Announcement(Topic.UNRELATED, subject))

@@ -161,7 +161,10 @@ def starts_row(run: list[Token], index: int) -> bool:
     return (
         token.type is TokenType.NUMBER
         and not token.line.is_next_cell
-        and any(each.type is TokenType.NAME and each.line.is_next_cell for each in next_tokens)
+        and any(
+            next_token.type is TokenType.NAME and next_token.line.is_next_cell
+            for next_token in next_tokens
+        )
     )
 
 

@@ -83,16 +83,20 @@ def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -
     if block.head[title_index].line.is_next_cell:
         cells = block.head[:title_index][-2:] + cells
     numbers = [int(Decimal(token.text)) for token in cells if token.type is TokenType.NUMBER]
-    decimal_numbers = [int(Decimal(each.text)) for each in cells if DECIMAL_COUNT.match(each.text)]
+    decimal_numbers = [
+        int(Decimal(token.text)) for token in cells if DECIMAL_COUNT.match(token.text)
+    ]
     # Of "Size | Qty" or "Ordered | Shipped", the last column counts, unless the prices prove one.
-    proven_numbers = [each for each in decimal_numbers + numbers if find_unit_price(prices, each)]
+    proven_numbers = [
+        number for number in decimal_numbers + numbers if find_unit_price(prices, number)
+    ]
     return next(reversed(proven_numbers or numbers), None)
 
 
 def find_lot_count(block: Block, title_index: int) -> int | None:
     """Return the 2 of "Toploaders x25" above "Qty: 2", where the 25 is part of the title."""
     quantities = block.list_details(TokenType.QUANTITY)
-    if [bool(QUANTITY_WORD.search(each.line.text)) for each in quantities] != [False, True]:
+    if [bool(QUANTITY_WORD.search(token.line.text)) for token in quantities] != [False, True]:
         return None
     lot_size, lot_count = quantities
     is_in_title = lot_size.line is block.head[title_index].line
@@ -128,12 +132,16 @@ def find_labelled_unit_price(block: Block) -> Decimal | None:
 
 def read_variant(block: Block, title: str, title_index: int) -> str:
     """Join the labelled sizes and colors or, without any, the short lines below the title."""
-    values = [each.text for each in block.list_details(TokenType.VARIANT) if title not in each.text]
+    values = [
+        token.text for token in block.list_details(TokenType.VARIANT) if title not in token.text
+    ]
     if values:
-        names = [each.text for each in block.head[title_index + 1 :] if each.type is TokenType.NAME]
+        names = [
+            token.text for token in block.head[title_index + 1 :] if token.type is TokenType.NAME
+        ]
         values = [*filter(is_variant, names), *values]
     else:
-        last_line_index = max(each.line_index for each in block.details if is_detail(each))
+        last_line_index = max(token.line_index for token in block.details if is_detail(token))
         if not block.list_details(TokenType.AMOUNT):
             last_line_index += 1
         values = [

@@ -46,7 +46,9 @@ def extract_orders(
     orders = read_each_order(tokens, starts, context)
     if sum(order.total is not None for order in orders) != 1:
         return orders
-    item_tokens = [each for index, each in enumerate(tokens) if index not in summary.token_indexes]
+    item_tokens = [
+        token for index, token in enumerate(tokens) if index not in summary.token_indexes
+    ]
     return divide_shared_total(read_each_order(item_tokens, starts, context), summary)
 
 
@@ -69,7 +71,10 @@ def read_each_order(
     for token in tokens:
         start = starts[max(bisect_right(start_indexes, token.line_index) - 1, 0)]
         tokens_by_number[start.order_number].append(token)
-    return tuple(read_order(number, each, context) for number, each in tokens_by_number.items())
+    return tuple(
+        read_order(number, order_tokens, context)
+        for number, order_tokens in tokens_by_number.items()
+    )
 
 
 def divide_shared_total(
@@ -88,7 +93,11 @@ def divide_shared_total(
 def read_listings(tokens: list[Token], summary: Summary) -> list[Listing]:
     listings = map(read_listing, list_blocks(tokens, summary.token_indexes))
     # No advertisement has a quantity, so a quantity outweighs a heading such as "Top picks".
-    return [each for each in listings if each.section is not Section.RECOMMENDED or each.quantity]
+    return [
+        listing
+        for listing in listings
+        if listing.section is not Section.RECOMMENDED or listing.quantity
+    ]
 
 
 def split_listings(listings: list[Listing], kind: EmailKind) -> tuple[list[Listing], list[Listing]]:

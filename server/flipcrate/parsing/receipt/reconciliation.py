@@ -46,7 +46,7 @@ def reconcile_items(
     listings: list[Listing], summary: Summary, prints_unit_prices: bool
 ) -> Reconciliation:
     meanings = (True,) if prints_unit_prices else (True, False)
-    readings = [PriceReading(*each) for each in product(PRICE_SELECTORS, meanings)]
+    readings = [PriceReading(*options) for options in product(PRICE_SELECTORS, meanings)]
     likely_listings = select_likely_listings(listings)
     searches = (
         (matches_exactly, list_selections(listings)),
@@ -59,7 +59,9 @@ def reconcile_items(
             line_totals = [reading.compute_line_total(listing) for listing in selection]
             if matches_summary(sum(line_totals, ZERO), summary):
                 return Reconciliation(tuple(map(create_item, selection, line_totals)), True)
-    certain_totals = [find_certain_line_total(each, prints_unit_prices) for each in likely_listings]
+    certain_totals = [
+        find_certain_line_total(listing, prints_unit_prices) for listing in likely_listings
+    ]
     return Reconciliation(tuple(map(create_item, likely_listings, certain_totals)), False)
 
 
@@ -81,21 +83,23 @@ def matches_before_tax(line_sum: Decimal, summary: Summary) -> bool:
 
 def select_likely_listings(listings: list[Listing]) -> list[Listing]:
     """Select by appearance alone, for an email whose amounts prove nothing."""
-    itemized_listings = remove_partial_copies([each for each in listings if each.is_itemized])
+    itemized_listings = remove_partial_copies(
+        [listing for listing in listings if listing.is_itemized]
+    )
     return itemized_listings or [
-        each
-        for each in listings
-        if each.prices and (each.has_image or each.section is Section.MAIN)
+        listing
+        for listing in listings
+        if listing.prices and (listing.has_image or listing.section is Section.MAIN)
     ]
 
 
 def remove_partial_copies(listings: list[Listing]) -> list[Listing]:
     """Remove a listing without figures if another with the same title has them."""
-    complete_titles = {each.title for each in listings if each.prices or each.quantity}
+    complete_titles = {listing.title for listing in listings if listing.prices or listing.quantity}
     return [
-        each
-        for each in listings
-        if each.prices or each.quantity or each.title not in complete_titles
+        listing
+        for listing in listings
+        if listing.prices or listing.quantity or listing.title not in complete_titles
     ]
 
 
@@ -114,7 +118,9 @@ def list_selections(listings: list[Listing]) -> Iterator[list[Listing]]:
     trims = product(range(MAX_LEADING_ADVERTISEMENTS + 1), range(MAX_TRAILING_ADVERTISEMENTS + 1))
     for start, trailing_count in trims:
         end = max(len(priced_listings) - trailing_count, start)
-        if not any(each.is_itemized for each in priced_listings[:start] + priced_listings[end:]):
+        if not any(
+            listing.is_itemized for listing in priced_listings[:start] + priced_listings[end:]
+        ):
             yield priced_listings[start:end]
 
 

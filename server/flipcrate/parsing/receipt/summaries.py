@@ -117,7 +117,7 @@ def continues_table(table: list[Row], row: Row, tokens: Sequence[Token]) -> bool
     if row.charge is Charge.SUBTOTAL:
         is_adjacent = not any(token.amount for token in gap)
         return is_adjacent and get_effective_charge(table[-1]) is Charge.DISCOUNT
-    has_subtotal = any(each.charge is Charge.SUBTOTAL for each in table)
+    has_subtotal = any(table_row.charge is Charge.SUBTOTAL for table_row in table)
     if row.charge is Charge.UNKNOWN and not (has_subtotal or row.amount.is_negative):
         return False
     is_near = len(gap) <= (MAX_GAP_AFTER_SUBTOTAL if has_subtotal else MAX_GAP)
@@ -140,7 +140,9 @@ def rank_reading(reading: tuple[Summary, Row]) -> tuple[bool, bool, int]:
 def explain_total(table: list[Row], total_row: Row) -> Summary:
     """Summarize the first reading of `table` that adds up to `total_row`, else the literal one."""
     summaries = (summarize_table(rows, total_row) for rows in list_table_readings(table, total_row))
-    explained_summaries = (each for each in summaries if each.explains_total(each.total))
+    explained_summaries = (
+        summary for summary in summaries if summary.explains_total(summary.total)
+    )
     return next(explained_summaries, None) or summarize_table(table, total_row)
 
 
@@ -157,7 +159,9 @@ def reinterpret_row(row: Row, next_rows: list[Row]) -> Row | None:
     """A discount can lack its minus sign, and a subtotal can be labelled "Order total"."""
     if row.charge is Charge.UNKNOWN:
         return replace(row, charge=Charge.DISCOUNT)
-    precedes_charge = any(each.charge in (Charge.TAX, Charge.SHIPPING) for each in next_rows)
+    precedes_charge = any(
+        next_row.charge in (Charge.TAX, Charge.SHIPPING) for next_row in next_rows
+    )
     is_subtotal = row.charge in TOTAL_CHARGES and precedes_charge
     return replace(row, charge=Charge.SUBTOTAL) if is_subtotal else None
 

@@ -59,7 +59,7 @@ def read_title(head: Sequence[Token], title_index: int) -> str:
     token = head[title_index]
     if token.text.endswith(ELLIPSES) and token.line.matches_image:
         return str(token.line.image_text)[:MAX_TITLE_LENGTH]
-    return " ".join(each.text for each in head[start : end + 1])[:MAX_TITLE_LENGTH]
+    return " ".join(part.text for part in head[start : end + 1])[:MAX_TITLE_LENGTH]
 
 
 def is_wrapped(token: Token, next_token: Token) -> bool:

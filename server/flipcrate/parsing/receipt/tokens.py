@@ -53,7 +53,9 @@ FIELD_LABELS = {
     """,
     TokenType.PROPERTY: r"(?:brand|condition|platform|edition|format|material|gender|fit)",
 }
-ANY_FIELD_LABEL = "|".join(f"(?P<{each.name}>{label})" for each, label in FIELD_LABELS.items())
+ANY_FIELD_LABEL = "|".join(
+    f"(?P<{token_type.name}>{label})" for token_type, label in FIELD_LABELS.items()
+)
 LONE_LABEL = compile_pattern(rf"(?:{ANY_FIELD_LABEL}|{QUANTITY_LABEL}) ?:?")
 COLUMN_HEADING = compile_pattern(rf"""
     {LONE_LABEL.pattern}|(?:\w+ )?(?:price|total|subtotal|amount|cost|description|status|each|name)

@@ -42,7 +42,7 @@ def resolve_date(match: re.Match[str], today: date | None) -> date | None:
     for year, month, day in list_readings(match, today):
         with suppress(ValueError):
             readings.append(date(year, month, day))
-    return min(readings, key=lambda each: abs(each - (today or each)), default=None)
+    return min(readings, key=lambda day: abs(day - (today or day)), default=None)
 
 
 def list_readings(match: re.Match[str], today: date | None) -> list[tuple[int, ...]]:

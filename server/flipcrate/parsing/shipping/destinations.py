@@ -45,7 +45,9 @@ def find_destination(layout: Layout) -> ParsedAddress | None:
     texts = [line.text[:MAX_ADDRESS_LENGTH] for line in layout.lines]
     labelled_addresses = list(read_labelled_addresses(texts, DESTINATION_LABEL))
     for addresses in (labelled_addresses, read_labelled_addresses(texts, SECTION_LABEL)):
-        if complete_address := next((each for each in addresses if each.postal_code), None):
+        if complete_address := next(
+            (address for address in addresses if address.postal_code), None
+        ):
             return complete_address
     if match := NAME_AND_CITY.search(layout.text):
         return parse_address(match[1])
