@@ -37,6 +37,8 @@ class MutationResult:
 def push_mutations(*, member: Member, mutations: list[Mutation]) -> list[MutationResult]:
     """Apply `mutations` in order, once per ID. Each result carries the row's final state."""
     with lock_team(member.team_id):
+        # The team's settings may have changed while this push waited for the lock.
+        member.team.refresh_from_db(fields=["currency", "time_zone"])
         records = MutationRecord.objects.filter(
             team_id=member.team_id, mutation_id__in=[mutation.id for mutation in mutations]
         )

@@ -35,14 +35,15 @@ def lock_team(team_id: UUID) -> Iterator[None]:
         return
 
     change_set = ChangeSet(team_id=team_id)
-    token = current_change_set.set(change_set)
-    try:
-        with transaction.atomic():
-            team = Team.objects.select_for_update(no_key=True).get(id=team_id)
+    with transaction.atomic():
+        team = Team.objects.select_for_update(no_key=True).get(id=team_id)
+        token = current_change_set.set(change_set)
+        try:
             yield
-            write_change_log(change_set=change_set, last_version=team.sync_version)
-    finally:
-        current_change_set.reset(token)
+        finally:
+            # Before the commit, so that an on_commit callback cannot join a finished transaction.
+            current_change_set.reset(token)
+        write_change_log(change_set=change_set, last_version=team.sync_version)
 
 
 def write_change_log(*, change_set: ChangeSet, last_version: int) -> None:

@@ -1,4 +1,5 @@
 import pytest
+from django.db import transaction
 
 from flipcrate.places.models import Place
 from flipcrate.sync.models import Change
@@ -79,3 +80,11 @@ def test_each_row_of_a_transaction_takes_its_own_version(team):
 def test_locking_a_second_team_raises(team, other_team):
     with lock_team(team.id), pytest.raises(RuntimeError, match="is locked"):
         PlaceFactory(team=other_team)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_write_in_an_on_commit_callback_enters_the_change_log(team):
+    with lock_team(team.id):
+        transaction.on_commit(lambda: PlaceFactory(team=team))
+
+    assert Change.objects.filter(row_id=team.places.get().id).exists()

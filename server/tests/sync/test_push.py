@@ -3,6 +3,9 @@ from uuid import uuid4
 import pytest
 
 from flipcrate.places.models import Place
+from flipcrate.sync import push
+from flipcrate.sync.mutations import Mutation
+from flipcrate.teams.models import Team
 from tests.client import build_mutation, create_client, push_mutation, push_mutations
 from tests.factories.places import PlaceFactory
 
@@ -120,3 +123,14 @@ def test_request_above_5_mb_is_refused(owner):
     mutation = build_mutation("places", "create", label="x" * 5 * 1024 * 1024)
 
     assert create_client(owner).post("/sync", {"mutations": [mutation]}).status_code == 413
+
+
+def test_push_uses_the_currency_set_while_it_waited_for_the_lock(owner):
+    fields = {"retailer": "Target", "orderedAt": "2026-01-02T15:00:00Z"}
+    Team.objects.filter(id=owner.team.id).update(currency="EUR")
+
+    [result] = push.push_mutations(
+        member=owner, mutations=[Mutation(uuid4(), "orders", uuid4(), "create", fields)]
+    )
+
+    assert result.row["currency"] == "EUR"
