@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Sequence
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from django.core.mail import EmailMessage
@@ -15,6 +16,7 @@ from flipcrate.alerts.selectors import get_preferences, select_member_alerts
 from flipcrate.parsing.headers import NOTIFICATION_HEADER, PRODUCT_NAME
 from flipcrate.parsing.text import clean_text
 from flipcrate.teams.models import Member
+from flipcrate.teams.seats import is_over_seat_limit
 
 logger = logging.getLogger(__name__)
 
@@ -51,17 +53,25 @@ def send_unsent_alerts(member_id: UUID) -> None:
         .exclude(kind__in=get_preferences(member).muted_kinds)
         .order_by("created_at")
     )
-    if alerts:
+    if alerts and not is_over_seat_limit(member):
         try:
             compose_email(member=member, alerts=alerts).send()
         except OSError as error:
-            logger.warning(
-                "Sending alerts failed: member_id=%s error=%s", member_id, type(error).__name__
-            )
+            record_failure(cursor=cursor, error=error)
             return
         cursor.last_sent_at = timezone.now()
     cursor.next_version = last_version + 1
     cursor.save()
+
+
+def record_failure(*, cursor: EmailCursor, error: OSError) -> None:
+    logger.warning(
+        "Sending alerts failed: member_id=%s error=%s", cursor.member_id, type(error).__name__
+    )
+    if isinstance(error, SMTPRecipientsRefused):
+        # Unlike an outage, a refused address lasts, and each retry harms the sender's reputation.
+        cursor.last_sent_at = timezone.now()
+        cursor.save()
 
 
 def compose_email(*, member: Member, alerts: Sequence[Alert]) -> EmailMessage:

@@ -1,4 +1,4 @@
-from smtplib import SMTPServerDisconnected
+from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
@@ -11,6 +11,7 @@ from flipcrate.parsing.headers import NOTIFICATION_HEADER
 from flipcrate.parsing.parser import parse_email
 from flipcrate.parsing.results import EmailKind
 from flipcrate.sync.transactions import lock_team
+from flipcrate.teams.models import Plan, Team
 from tests.order_mail import apply_change, build_cancellation, build_notice, scan_emails
 
 
@@ -88,6 +89,17 @@ def test_smtp_failure_is_retried(subscriber, run_schedule, mailoutbox):
     assert list_subjects(mailoutbox) == ["Flipcrate: Order canceled"]
 
 
+def test_refused_address_is_retried_only_after_the_interval(subscriber, run_schedule):
+    cancel_orders(subscriber.team, [1])
+
+    with patch.object(EmailMessage, "send", side_effect=SMTPRecipientsRefused({})) as send:
+        run_schedule()
+        run_schedule()
+        run_schedule(MIN_EMAIL_INTERVAL)
+
+    assert send.call_count == 2
+
+
 def test_crash_while_sending_is_retried(subscriber, run_schedule, mailoutbox):
     cancel_orders(subscriber.team, [1])
     with patch.object(EmailMessage, "send", side_effect=RuntimeError), pytest.raises(RuntimeError):
@@ -121,6 +133,15 @@ def test_preference_stops_the_copy(subscriber, run_schedule, mailoutbox, fields)
 def test_former_helper_gets_no_copy(subscriber, run_schedule, mailoutbox, fields):
     with lock_team(subscriber.team_id):
         subscriber.update_fields(**fields)
+    cancel_orders(subscriber.team, [1])
+
+    run_schedule()
+
+    assert mailoutbox == []
+
+
+def test_helper_without_a_seat_gets_no_copy(subscriber, run_schedule, mailoutbox):
+    Team.objects.update(plan=Plan.FREE)
     cancel_orders(subscriber.team, [1])
 
     run_schedule()
