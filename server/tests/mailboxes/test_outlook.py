@@ -7,10 +7,12 @@ from django.utils import timezone
 
 from dev.models import FakeGrant, FakeMessage
 from dev.oauth.graph import build_error
+from flipcrate.inboxes.mailboxes import outlook_client
 from flipcrate.inboxes.mailboxes.base import MessageSummary
 from flipcrate.inboxes.mailboxes.errors import CursorExpiredError, MailboxUnavailableError
 from tests.mailboxes.hosts import OutlookHost, list_subjects, read_new, read_past
 
+SUMMARY = MessageSummary(key="1", received_at=timezone.now(), raw_headers=b"")
 DELTA_LINK = {"@odata.deltaLink": "https://graph.microsoft.com/delta"}
 
 
@@ -136,6 +138,14 @@ def test_account_without_a_mailbox_names_the_cause(mailbox, transport):
 def test_message_without_a_mime_form_is_skipped(mailbox, transport, sleep_durations):
     error = build_error(status=500, code="ErrorMimeContentConversionFailed")
     transport.answer_next("$value", *[error] * 5)
-    message = MessageSummary(key="1", received_at=timezone.now(), raw_headers=b"")
 
-    assert list(mailbox.read_bodies([message])) == []
+    assert list(mailbox.read_bodies([SUMMARY])) == []
+
+
+def test_download_of_an_oversized_message_stops_at_the_limit(mailbox, transport, monkeypatch):
+    monkeypatch.setattr(outlook_client, "MAX_MESSAGE_BYTES", 1000)
+    transport.answer_next("$value", HttpResponse(b"x" * 1_000_000))
+
+    [(_, raw_message)] = mailbox.read_bodies([SUMMARY])
+
+    assert len(raw_message) == outlook_client.CHUNK_BYTES

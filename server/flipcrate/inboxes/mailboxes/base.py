@@ -6,6 +6,8 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from threading import Event
 
+MAX_MESSAGE_BYTES = 25 * 1024 * 1024
+
 
 def discard_secret(secret: str) -> None:
     """An account that is not linked yet has no credential to update."""

@@ -1,6 +1,8 @@
 """GET requests to Microsoft Graph, with token refresh and backoff."""
 
 import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import cached_property
 from http import HTTPStatus
 from typing import Any
@@ -10,7 +12,7 @@ import requests
 from msal import ConfidentialClientApplication, SerializableTokenCache
 from msal.exceptions import MsalServiceError
 
-from flipcrate.inboxes.mailboxes.base import MailboxAccount
+from flipcrate.inboxes.mailboxes.base import MAX_MESSAGE_BYTES, MailboxAccount
 from flipcrate.inboxes.mailboxes.errors import (
     CredentialRefusedError,
     CursorExpiredError,
@@ -21,6 +23,7 @@ from flipcrate.oauth.transport import mount_adapter
 
 USER_URL = "https://graph.microsoft.com/v1.0/me"
 PAGE_SIZE = 50
+CHUNK_BYTES = 64 * 1024
 # Without ImmutableId, moving a message changes its ID.
 PREFER_HEADER = f'IdType="ImmutableId", odata.maxpagesize={PAGE_SIZE}'
 BACKOFF_SECONDS = (1, 2, 4, 8)
@@ -28,6 +31,14 @@ BACKOFF_SECONDS = (1, 2, 4, 8)
 MAX_DELAY_SECONDS = 30
 REFUSED_TOKEN_ERRORS = {"invalid_grant", "interaction_required"}
 UNAVAILABLE_MESSAGE = "Outlook isn’t answering right now. We’ll try again soon."
+
+
+@contextmanager
+def translate_errors() -> Iterator[None]:
+    try:
+        yield
+    except (requests.RequestException, MsalServiceError) as error:
+        raise MailboxUnavailableError(UNAVAILABLE_MESSAGE) from error
 
 
 class GraphClient:
@@ -41,11 +52,13 @@ class GraphClient:
     def application(self) -> ConfidentialClientApplication:
         return microsoft.create_application(self.token_cache)
 
+    @translate_errors()
     def fetch_json(self, url: str) -> dict[str, Any]:
         response = self.send_request(url)
         check_response(response)
         return response.json()
 
+    @translate_errors()
     def fetch_content(self, url: str) -> bytes | None:
         """Return None if the resource does not exist, or is a message without a MIME form."""
         response = self.send_request(url)
@@ -53,7 +66,7 @@ class GraphClient:
         if response.status_code == HTTPStatus.NOT_FOUND or is_damaged:
             return None
         check_response(response)
-        return response.content
+        return read_bounded_content(response)
 
     def close(self) -> None:
         self.session.close()
@@ -71,12 +84,9 @@ class GraphClient:
         return response
 
     def send_once(self, url: str, *, force_refresh: bool = False) -> requests.Response:
-        try:
-            access_token = self.acquire_token(force_refresh=force_refresh)
-            headers = {"Authorization": f"Bearer {access_token}", "Prefer": PREFER_HEADER}
-            return self.session.get(url, headers=headers)
-        except (requests.RequestException, MsalServiceError) as error:
-            raise MailboxUnavailableError(UNAVAILABLE_MESSAGE) from error
+        access_token = self.acquire_token(force_refresh=force_refresh)
+        headers = {"Authorization": f"Bearer {access_token}", "Prefer": PREFER_HEADER}
+        return self.session.get(url, headers=headers, stream=True)
 
     def acquire_token(self, *, force_refresh: bool) -> str:
         token = self.application.acquire_token_silent_with_error(
@@ -96,6 +106,17 @@ def build_url(path: str, **options: str | int) -> str:
     """Return the URL of `path` under /me. `options` are OData query options, without the `$`."""
     query = urlencode({f"${name}": value for name, value in options.items()}, quote_via=quote)
     return f"{USER_URL}/{quote(path, safe='/$=')}?{query}"
+
+
+def read_bounded_content(response: requests.Response) -> bytes:
+    """Stop just past MAX_MESSAGE_BYTES, since Graph does not list a message's size."""
+    content = bytearray()
+    with response:
+        for chunk in response.iter_content(CHUNK_BYTES):
+            content += chunk
+            if len(content) > MAX_MESSAGE_BYTES:
+                break
+    return bytes(content)
 
 
 def is_retryable(response: requests.Response) -> bool:

@@ -5,7 +5,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from hashlib import sha256
 
-from flipcrate.inboxes.mailboxes.base import MessageSummary
+from flipcrate.inboxes.mailboxes.base import MAX_MESSAGE_BYTES, MessageSummary
 from flipcrate.inboxes.models import MAX_MESSAGE_ID_LENGTH, Inbox, ReadError
 from flipcrate.logs import describe_error
 from flipcrate.parsing.candidates import is_candidate
@@ -15,7 +15,6 @@ from flipcrate.parsing.results import PARSER_VERSION, EmailKind, ParsedEmail, Pa
 
 logger = logging.getLogger(__name__)
 
-MAX_MESSAGE_BYTES = 25 * 1024 * 1024
 # Older than every parser version, so a manual rescan reads the message again.
 RETRY_VERSION = 0
 

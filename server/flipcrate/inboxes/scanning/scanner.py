@@ -6,12 +6,11 @@ from contextlib import contextmanager
 
 from django.utils import timezone
 
-from flipcrate.inboxes.mailboxes.base import HeaderBatch, Mailbox, MessageQuery
+from flipcrate.inboxes.mailboxes.base import MAX_MESSAGE_BYTES, HeaderBatch, Mailbox, MessageQuery
 from flipcrate.inboxes.mailboxes.errors import CursorExpiredError
 from flipcrate.inboxes.models import Backfill, Inbox, InboxStatus, ReadError, ScanState
 from flipcrate.inboxes.scanning.leases import Lease
 from flipcrate.inboxes.scanning.messages import (
-    MAX_MESSAGE_BYTES,
     ScannedEmail,
     build_unread_email,
     parse_message,
