@@ -5,6 +5,8 @@ from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
+MAX_QUANTITY = 99_999
+
 get_time_zone_names = cache(available_timezones)
 
 
@@ -41,3 +43,13 @@ class NameField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         return " ".join(super().to_internal_value(data).split())
+
+
+class QuantityField(serializers.IntegerField):
+    default_error_messages = {
+        "min_value": "Enter 1 or more.",
+        "max_value": "That quantity is too large.",
+    }
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(min_value=1, max_value=MAX_QUANTITY, **options)

@@ -1,28 +1,13 @@
 from typing import Any
 
-from rest_framework import serializers
-
+from flipcrate.api.fields import QuantityField
 from flipcrate.inventory.models import InventoryAdjustment, InventoryItem, ProductMerge
-from flipcrate.orders.fields import EditedFieldsField
+from flipcrate.orders.serializers import DerivedSerializer
 from flipcrate.sync.serializers import SyncedSerializer
 
-MAX_QUANTITY = 99_999
 
-
-class QuantityField(serializers.IntegerField):
-    default_error_messages = {
-        "min_value": "Enter 1 or more.",
-        "max_value": "That quantity is too large.",
-    }
-
-    def __init__(self, **options: Any) -> None:
-        super().__init__(min_value=1, max_value=MAX_QUANTITY, **options)
-
-
-class InventoryItemSerializer(SyncedSerializer):
+class InventoryItemSerializer(DerivedSerializer):
     purchased_quantity = QuantityField()
-    edited_fields = EditedFieldsField()
-    manually_edited = serializers.BooleanField(read_only=True)
 
     class Meta:
         model = InventoryItem

@@ -7,11 +7,8 @@ from flipcrate.api.errors import RequestError
 from flipcrate.inventory.models import InventoryItem
 from flipcrate.inventory.stock import count_removed_units
 from flipcrate.orders.lots import add_order_lot, record_lot_deletion
-from flipcrate.sales.models import Sale
+from flipcrate.sales.services import resend_lot_sales
 from flipcrate.teams.models import Team
-
-# A sale's JSON repeats these fields of its lot, because packers receive no lots.
-SALE_FIELD_NAMES = {"title", "variant", "barcode"}
 
 
 def create_lot(*, team: Team, lot_id: UUID, fields: dict[str, Any]) -> None:
@@ -33,8 +30,7 @@ def update_lot(*, lot: InventoryItem, fields: dict[str, Any]) -> None:
             field="purchased_quantity",
         )
     changed_names = lot.apply_user_edits(**fields)
-    if SALE_FIELD_NAMES.intersection(changed_names):
-        Sale.record_changes(lot.sales.values_list("id", flat=True))
+    resend_lot_sales(lot=lot, changed_names=changed_names)
 
 
 def delete_lot(*, lot: InventoryItem) -> None:

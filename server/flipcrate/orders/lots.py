@@ -11,7 +11,7 @@ from flipcrate.inventory.stock import count_removed_units
 from flipcrate.orders.derivation.costs import calculate_unit_cost
 from flipcrate.orders.models import LotPolicy, Order, OrderItem, OrderStatus, ReviewReason
 from flipcrate.orders.write_buffer import WriteBuffer
-from flipcrate.sales.models import Sale
+from flipcrate.sales.services import resend_lot_sales
 from flipcrate.teams.models import Team
 
 
@@ -56,9 +56,7 @@ def update_used_lot(
         return True
     removed_count = count_removed_units(lot) if quantity < lot.purchased_quantity else 0
     names = writes.assign_values(lot, **values, purchased_quantity=max(quantity, removed_count))
-    if "title" in names or "variant" in names:
-        # A sale's JSON repeats them.
-        Sale.record_changes(lot.sales.values_list("id", flat=True))
+    resend_lot_sales(lot=lot, changed_names=names)
     return removed_count > quantity
 
 

@@ -4,7 +4,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from flipcrate.api.fields import CurrencyField
+from flipcrate.api.fields import CurrencyField, QuantityField
 from flipcrate.api.serializers import CamelCaseSerializer
 from flipcrate.inboxes.models import ReviewState, SourceEmail
 from flipcrate.orders.email_review import EmailReviewReason, get_email_review_reason
@@ -14,11 +14,16 @@ from flipcrate.orders.refunds import match_refunded_rows, sum_refund_amounts
 from flipcrate.sync.serializers import SyncedSerializer
 
 
-class OrderSerializer(SyncedSerializer):
-    currency = CurrencyField(required=False)
-    review_reason = serializers.CharField(read_only=True)
+class DerivedSerializer(SyncedSerializer):
+    """The base of each DerivedModel's serializer."""
+
     edited_fields = EditedFieldsField()
     manually_edited = serializers.BooleanField(read_only=True)
+
+
+class OrderSerializer(DerivedSerializer):
+    currency = CurrencyField(required=False)
+    review_reason = serializers.CharField(read_only=True)
 
     class Meta:
         model = Order
@@ -49,6 +54,8 @@ class OrderSerializer(SyncedSerializer):
 
 
 class OrderItemSerializer(SyncedSerializer):
+    quantity = QuantityField()
+
     class Meta:
         model = OrderItem
         fields = [
@@ -62,9 +69,6 @@ class OrderItemSerializer(SyncedSerializer):
             "canceled_quantity",
             "unit_price",
         ]
-        extra_kwargs = {
-            "quantity": {"min_value": 1, "error_messages": {"min_value": "Enter 1 or more."}}
-        }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         item: Any = self.instance

@@ -4,7 +4,8 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from flipcrate.api.serializers import CamelCaseModelSerializer
-from flipcrate.orders.fields import EditedFieldsField, OrderIdsField
+from flipcrate.orders.fields import OrderIdsField
+from flipcrate.orders.serializers import DerivedSerializer
 from flipcrate.packages.events import list_timeline
 from flipcrate.packages.models import Package, TrackingEvent
 from flipcrate.parsing.tracking_numbers import normalize_tracking_number
@@ -59,13 +60,11 @@ class PackerPackageSerializer(SyncedSerializer):
         read_only_fields = fields
 
 
-class PackageSerializer(SyncedSerializer):
+class PackageSerializer(DerivedSerializer):
     tracking_number = TrackingNumberField()
     order_ids = OrderIdsField()
     order_item_ids = serializers.ListField(child=serializers.UUIDField(), read_only=True)
     events = TimelineField(read_only=True)
-    edited_fields = EditedFieldsField()
-    manually_edited = serializers.BooleanField(read_only=True)
 
     class Meta:
         model = Package

@@ -2,9 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
+from flipcrate.api.fields import QuantityField
 from flipcrate.api.serializers import CamelCaseSerializer
 from flipcrate.inventory.models import InventoryItem
-from flipcrate.inventory.serializers import QuantityField
 from flipcrate.sales.models import FeeRule, Refund, Sale
 from flipcrate.sync.serializers import SyncedSerializer, TeamRowField
 

@@ -12,6 +12,9 @@ from flipcrate.sales.models import Sale, SaleAllocation, ShipState
 from flipcrate.sales.refunds import validate_refunds
 from flipcrate.teams.models import Team
 
+# A sale's JSON repeats these fields of its lot, because packers receive no lots.
+SALE_FIELD_NAMES = {"title", "variant", "barcode"}
+
 
 def create_sale(*, team: Team, sale_id: UUID, fields: dict[str, Any]) -> Sale:
     allocations = fields.pop("allocations")
@@ -50,3 +53,8 @@ def validate_allocations(sale: Sale) -> None:
 def update_shipped_at(sale: Sale) -> None:
     is_shipped = sale.ship_state == ShipState.SHIPPED
     sale.update_fields(shipped_at=(sale.shipped_at or timezone.now()) if is_shipped else None)
+
+
+def resend_lot_sales(*, lot: InventoryItem, changed_names: list[str]) -> None:
+    if SALE_FIELD_NAMES.intersection(changed_names):
+        Sale.record_changes(lot.sales.values_list("id", flat=True))

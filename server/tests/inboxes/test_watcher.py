@@ -21,7 +21,7 @@ def list_watcher_threads():
 
 
 @pytest.fixture(autouse=True)
-def running_watcher(team, settings, monkeypatch):
+def run_watcher(team, settings, monkeypatch):
     monkeypatch.setattr(watcher, "REFRESH_INTERVAL_SECONDS", 0.05)
     monkeypatch.setattr(watcher, "FIRST_RETRY_SECONDS", 0.05)
     # Unless a test shortens this, only IDLE can announce mail in time.

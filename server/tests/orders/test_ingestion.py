@@ -56,7 +56,7 @@ def count_scan_queries(team, order_count):
     return len(queries)
 
 
-def test_confirmation_creates_a_confirmed_order_with_incoming_lots(team):
+def test_confirmation_creates_a_confirmed_order(team):
     scan_emails(team, build_confirmation(ETB, BUNDLE), recipient="alias@example.com")
 
     order = team.orders.get()
@@ -68,6 +68,11 @@ def test_confirmation_creates_a_confirmed_order_with_incoming_lots(team):
     assert (order.total, order.ordered_at, order.ship_to_text) == (220, ORDERED_AT, HOME.text)
     assert (order.inbox, order.account_email) == (team.inboxes.get(), "alias@example.com")
     assert not order.needs_review
+
+
+def test_confirmation_creates_incoming_lots(team):
+    scan_emails(team, build_confirmation(ETB, BUNDLE))
+
     assert list_lots(team) == [(ETB.title, 2, "incoming"), (BUNDLE.title, 4, "incoming")]
 
 
