@@ -46,7 +46,7 @@ test("an alert opens its order and becomes read", async () => {
     ]);
 });
 
-test("a due reminder is listed until it is done", async () => {
+async function openDueReminder() {
     await renderApp({
         rows: {
             packages: [buildPackage()],
@@ -54,7 +54,16 @@ test("a due reminder is listed until it is done", async () => {
         },
     });
     await pressButton("Alerts, 1 new");
+}
+
+test("a due reminder is listed", async () => {
+    await openDueReminder();
+
     expect(screen.getByText("Time to pick up")).toBeOnTheScreen();
+});
+
+test("Done removes a due reminder", async () => {
+    await openDueReminder();
 
     await pressButton("Done");
 

@@ -64,10 +64,16 @@ test("the privacy eye hides the spend and the accounts", async () => {
     expect(screen.queryAllByText(/\$|example\.com/)).toEqual([]);
 });
 
+test("the success card shows the spend", async () => {
+    await expandDrop();
+    await pressButton("Share success card");
+
+    expect(screen.getByText("$261.26")).toBeOnTheScreen();
+});
+
 test("the success card can leave out the spend", async () => {
     await expandDrop();
     await pressButton("Share success card");
-    expect(screen.getByText("$261.26")).toBeOnTheScreen();
 
     await pressButton(/amounts/, "switch");
 

@@ -177,21 +177,31 @@ test("a purchase added from the menu joins the product", async () => {
     expect(await screen.findByText("Needs cost · Nov 19")).toBeOnTheScreen();
 });
 
-test("another product can be merged in and separated again", async () => {
+async function mergeSecondProduct() {
     const { database } = await openProduct({
         inventoryItems: [
             buildLot(),
             buildLot({ id: "lot-2", title: "Elite Trainer Box" }),
         ],
     });
-
     await pressButton("More actions");
     await pressButton(/Merge with another item/);
     await pressButton(/Elite Trainer Box/);
     await pressButton("Merge");
+    return database;
+}
+
+test("another product can be merged in", async () => {
+    const database = await mergeSecondProduct();
+
     expect(await searchProducts(database, {}, null)).toHaveLength(1);
+});
+
+test("a merged product can be separated again", async () => {
+    const database = await mergeSecondProduct();
 
     await pressButton("Separate");
     await pressButton("Separate items");
+
     expect(await searchProducts(database, {}, null)).toHaveLength(2);
 });

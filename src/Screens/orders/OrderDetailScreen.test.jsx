@@ -71,7 +71,7 @@ test("pressing the order number copies it", async () => {
     expect(services.clipboard.writeText).toHaveBeenCalledWith("102003418827");
 });
 
-test("a package gives the due day and opens its detail", async () => {
+async function openOrderWithPackage() {
     await openOrder(
         {},
         {
@@ -80,7 +80,16 @@ test("a package gives the due day and opens its detail", async () => {
             ],
         },
     );
+}
+
+test("a package gives the due day", async () => {
+    await openOrderWithPackage();
+
     expect(screen.getByText("Due today")).toBeOnTheScreen();
+});
+
+test("a package opens its detail", async () => {
+    await openOrderWithPackage();
 
     await pressButton(/Package 1 of 1/);
 
@@ -134,9 +143,14 @@ test("undoing a cancellation returns a shipped order to shipped", async () => {
     expect(await listChangedFields(database)).toEqual([{ status: "shipped" }]);
 });
 
+test("a line shows its canceled units", async () => {
+    await openOrder({ items: [{ canceledQuantity: 1 }] });
+
+    expect(screen.getByText("1 of 2 canceled")).toBeOnTheScreen();
+});
+
 test("a canceled line can be restored", async () => {
     const { database } = await openOrder({ items: [{ canceledQuantity: 1 }] });
-    expect(screen.getByText("1 of 2 canceled")).toBeOnTheScreen();
 
     await pressButton("Undo cancel of Prismatic Evolutions ETB");
 

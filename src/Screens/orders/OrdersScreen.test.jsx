@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { listMutations } from "../../../test/database";
 import { buildOrderRows } from "../../../test/factories/orders";
 import {
@@ -41,19 +42,30 @@ async function searchOrders(text) {
     await flushUpdates();
 }
 
-test("a status chip shows its count and filters the list", async () => {
+test("a status chip filters the list", async () => {
     await openOrders();
-
     await pressButton("1 Shipped", "radio");
+
     expect(listTitles()).toEqual(["Item C"]);
+});
+
+test("the All chip removes the status filter", async () => {
+    await openOrders();
+    await pressButton("1 Shipped", "radio");
 
     await pressButton("3 All", "radio");
+
     expect(listTitles()).toEqual(["Item A", "Item B", "Item C"]);
 });
 
-test("the month from the route is shown and can be removed", async () => {
+test("the month from the route filters the list", async () => {
     await openOrders({ month: "2026-10" });
+
     expect(listTitles()).toEqual(["Item C"]);
+});
+
+test("the month from the route can be removed", async () => {
+    await openOrders({ month: "2026-10" });
 
     await pressButton("Month: October 2026");
     await pressButton("All months", "radio");
@@ -104,13 +116,19 @@ test("opening the new cancellations clears their count and keeps them listed", a
     expect(listTitles()).toEqual(["Item B"]);
 });
 
-test("the new cancellations can be opened and left from the list", async () => {
+test("the new cancellations open from the list", async () => {
     await openOrders();
-
     await pressButton("Show");
+
     expect(listTitles()).toEqual(["Item B"]);
+});
+
+test("Show all leaves the new cancellations", async () => {
+    await openOrders();
+    await pressButton("Show");
 
     await pressButton("Show all");
+
     expect(listTitles()).toHaveLength(3);
 });
 
@@ -197,4 +215,13 @@ test("the drawer counts the new cancellations", async () => {
     expect(
         screen.getByText("1 canceled", { includeHiddenElements: true }),
     ).toBeOnTheScreen();
+});
+
+test("pressing the open tab scrolls back to the top", async () => {
+    await openOrders();
+    const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+
+    await pressButton("Orders", "tab");
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });

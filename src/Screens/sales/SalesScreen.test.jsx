@@ -16,7 +16,7 @@ function openBoard(rows) {
     });
 }
 
-test("the board counts and lists the sales that need a cost", async () => {
+async function openBoardWithUncostedSale() {
     await openBoard({
         inventoryItems: [
             buildLot(),
@@ -27,7 +27,16 @@ test("the board counts and lists the sales that need a cost", async () => {
             buildSale({ id: "sale-2", inventoryItemId: "lot-2" }),
         ],
     });
+}
+
+test("the board counts the sales that need a cost", async () => {
+    await openBoardWithUncostedSale();
+
     expect(screen.getByText("1 sale needs a cost")).toBeOnTheScreen();
+});
+
+test("Show lists the sales that need a cost", async () => {
+    await openBoardWithUncostedSale();
 
     await pressButton("Show");
     await flushUpdates();
