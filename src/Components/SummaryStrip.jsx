@@ -3,10 +3,8 @@ import { useWindowDimensions, View } from "react-native";
 import { createThemedStyles } from "../Config/theme";
 import { radii, spacing, typography } from "../Config/tokens";
 import AppText from "./AppText";
+import { fitFontSize } from "./fitFontSize";
 import Touchable from "./Touchable";
-
-// The width of a Poppins SemiBold digit, relative to its font size.
-const CHARACTER_WIDTH_RATIO = 0.62;
 
 /**
  * The figures under the app bar. Each of `items` is { label, value, isHighlighted?, onPress? };
@@ -18,12 +16,11 @@ const SummaryStrip = ({ items }) => {
     const values = items.map(item => String(item.value ?? "–"));
 
     // Amounts are never truncated, so the longest value sets the size of all.
-    const cellWidth = (width - 2 * spacing.lg) / items.length - spacing.sm;
-    const maxLength = Math.max(...values.map(value => value.length));
-    const fontSize = Math.min(
-        typography.title.fontSize,
-        cellWidth / (maxLength * CHARACTER_WIDTH_RATIO),
-    );
+    const fontSize = fitFontSize({
+        characterCount: Math.max(...values.map(value => value.length)),
+        width: (width - 2 * spacing.lg) / items.length - spacing.sm,
+        maxFontSize: typography.title.fontSize,
+    });
 
     return (
         <View style={styles.strip}>

@@ -58,5 +58,5 @@ export function formatElapsedTime(instant, calendar) {
     if (minuteCount < 24 * 60) {
         return `${Math.floor(minuteCount / 60)} h ago`;
     }
-    return formatDay(getLocalDay(instant, calendar.timeZone), calendar);
+    return formatInstantDay(instant, calendar);
 }

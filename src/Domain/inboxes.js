@@ -1,3 +1,5 @@
+import { sumBy } from "./sums";
+
 export const PROVIDER_NAMES = {
     gmail: "Gmail",
     outlook: "Outlook",
@@ -78,7 +80,7 @@ export function isScanRunning(inbox) {
 export function summarizeInboxes(inboxes) {
     const scanInstants = inboxes.map(inbox => inbox.lastScanAt).filter(Boolean);
     return {
-        orderCount: inboxes.reduce((sum, inbox) => sum + inbox.orderCount, 0),
+        orderCount: sumBy(inboxes, inbox => inbox.orderCount),
         lastScanAt: scanInstants.sort().pop(),
     };
 }

@@ -1,3 +1,5 @@
+import { countUnits } from "./allocations";
+import { sumBy } from "./sums";
 import { abbreviateIdentifier, formatCount } from "./text";
 
 export const ORDER_STATUSES = {
@@ -20,16 +22,12 @@ export function getProgressStatus({ shippedAt, deliveredAt }) {
     return shippedAt ? "shipped" : "confirmed";
 }
 
-function countUnits(items) {
-    return items.reduce((sum, item) => sum + item.quantity, 0);
-}
-
 /** Returns null if there is no item, or if one has no price. */
 export function calculateSubtotal(items) {
     if (items.length === 0 || items.some(item => item.unitPrice === null)) {
         return null;
     }
-    return items.reduce((sum, item) => sum + item.quantity * item.unitPrice, 0);
+    return sumBy(items, item => item.quantity * item.unitPrice);
 }
 
 /** Returns null if the subtotal is unknown. */

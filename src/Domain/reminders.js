@@ -14,7 +14,7 @@ import {
 } from "./packages";
 import { formatCount, joinDetails } from "./text";
 
-export const DEFAULT_REMINDER_TIME = "18:00";
+const DEFAULT_REMINDER_TIME = "18:00";
 const EVENING_DELAY_MINUTES = 30;
 const NIGHT_START_TIME = "21:00";
 const MORNING_TIME = "09:00";

@@ -2,7 +2,7 @@
 import { z } from "zod";
 import { formatDecimal, parseTypedAmount } from "./money";
 
-export const MAX_QUANTITY = 99_999;
+const MAX_QUANTITY = 99_999;
 
 function convertToCents(text, context) {
     const { cents, error } = parseTypedAmount(text);

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useEffect, useState } from "react";
 import { FormProvider } from "react-hook-form";
+import { useIsOffline } from "../../stores/syncStore";
 import Button from "../Button";
 import IconButton from "../IconButton";
 import ScreenBody from "../layout/ScreenBody";
@@ -16,6 +17,7 @@ import { submitForm } from "./submitForm";
  * A full-screen form that asks before it discards edits. After `onSubmit` (see submitForm) resolves,
  * it calls `onSaved(result)` or goes back. `deletion` is { label, title, message, onDelete }.
  * `allowsRetry` keeps the button enabled beside field errors, where the same values may pass later.
+ * `needsConnection` disables it offline.
  */
 const FormScreen = ({
     form,
@@ -23,6 +25,7 @@ const FormScreen = ({
     submitIcon,
     isSubmitDisabled = false,
     allowsRetry = false,
+    needsConnection = false,
     onSubmit,
     onSaved,
     deletion,
@@ -31,6 +34,7 @@ const FormScreen = ({
     ...layoutProps
 }) => {
     const navigation = useNavigation();
+    const isBlockedOffline = useIsOffline() && needsConnection;
     const deletionSheet = useSheet();
     const [blockedAction, setBlockedAction] = useState(null);
     const [exit, setExit] = useState(null);
@@ -77,9 +81,14 @@ const FormScreen = ({
                     <>
                         {footer}
                         <Button
-                            label={submitLabel}
+                            label={
+                                isBlockedOffline
+                                    ? "Needs connection"
+                                    : submitLabel
+                            }
                             icon={submitIcon}
                             isDisabled={
+                                isBlockedOffline ||
                                 isSubmitDisabled ||
                                 (!allowsRetry && Object.keys(errors).length > 0)
                             }

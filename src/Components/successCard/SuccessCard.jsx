@@ -5,19 +5,19 @@ import { radii, spacing } from "../../Config/tokens";
 import AppText from "../AppText";
 import Crate from "../artwork/Crate";
 import Logo from "../artwork/Logo";
+import { fitFontSize } from "../fitFontSize";
 import Tile from "../Tile";
 
 export const CARD_SIZE = { width: 358, height: 477 };
 
 const CONTENT_WIDTH = CARD_SIZE.width - 2 * spacing.xxl;
-// The width of a Poppins Bold digit, relative to its font size.
-const CHARACTER_WIDTH_RATIO = 0.62;
 
-function fitFontSize(text, maxFontSize) {
-    return Math.min(
+function fitToCard(text, maxFontSize) {
+    return fitFontSize({
+        characterCount: text.length,
+        width: CONTENT_WIDTH,
         maxFontSize,
-        CONTENT_WIDTH / (text.length * CHARACTER_WIDTH_RATIO),
-    );
+    });
 }
 
 // The card is an image of a fixed size, so its text ignores the theme and the font scale.
@@ -38,10 +38,7 @@ const SuccessCard = ({
     caption,
     stats,
 }) => {
-    const statFontSize = fitFontSize(
-        stats.map(stat => stat.value).join(" "),
-        20,
-    );
+    const statFontSize = fitToCard(stats.map(stat => stat.value).join(" "), 20);
     return (
         // Android removes a collapsable view from the hierarchy, and then cannot capture it.
         <View
@@ -86,10 +83,7 @@ const SuccessCard = ({
             <CardText
                 weight="bold"
                 color={palette.headline}
-                style={[
-                    styles.headline,
-                    { fontSize: fitFontSize(headline, 56) },
-                ]}
+                style={[styles.headline, { fontSize: fitToCard(headline, 56) }]}
             >
                 {headline}
             </CardText>

@@ -12,7 +12,7 @@ import ScreenLayout from "../layout/ScreenLayout";
 import ListRow from "../ListRow";
 import { useIsMasked } from "../privacy/useMasking";
 import { showError } from "../toasts";
-import Toggle from "../Toggle";
+import ToggleRow from "../ToggleRow";
 import PalettePicker from "./PalettePicker";
 import { PALETTES } from "./palettes";
 import SuccessCard, { CARD_SIZE } from "./SuccessCard";
@@ -91,16 +91,11 @@ const SuccessCardLayout = ({ badge, title, getFigures }) => {
                         }
                     />
                     <Divider style={styles.divider} />
-                    <ListRow
+                    <ToggleRow
                         isDense
                         title="Show dollar amounts"
-                        trailing={
-                            <Toggle
-                                label="Show dollar amounts"
-                                isOn={showsAmounts}
-                                onChange={setShowsAmounts}
-                            />
-                        }
+                        isOn={showsAmounts}
+                        onChange={setShowsAmounts}
                     />
                 </Card>
             </ScreenBody>

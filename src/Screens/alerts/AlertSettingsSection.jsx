@@ -2,7 +2,7 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Mail from "lucide-react-native/icons/mail";
 import RowGroup from "../../Components/RowGroup";
 import Section from "../../Components/Section";
-import Toggle from "../../Components/Toggle";
+import ToggleRow from "../../Components/ToggleRow";
 import { useRole } from "../../Config/team";
 import {
     getAlertPreferences,
@@ -12,14 +12,6 @@ import {
 import { useLocalMutation, useLocalQuery } from "../../Database/hooks";
 import SettingsRow from "../settings/SettingsRow";
 import { ALERT_KINDS } from "./alertKinds";
-
-const ToggleRow = ({ title, isOn, onChange, ...rowProps }) => (
-    <SettingsRow
-        title={title}
-        trailing={<Toggle label={title} isOn={isOn} onChange={onChange} />}
-        {...rowProps}
-    />
-);
 
 const AlertSettingsSection = () => {
     const isOwner = useRole() === "owner";
@@ -43,6 +35,7 @@ const AlertSettingsSection = () => {
                     .map(([kind, { label, icon, tone }]) => (
                         <ToggleRow
                             key={kind}
+                            Row={SettingsRow}
                             icon={icon}
                             tone={tone}
                             title={label}
@@ -53,6 +46,7 @@ const AlertSettingsSection = () => {
                         />
                     ))}
                 <ToggleRow
+                    Row={SettingsRow}
                     icon={AlarmClock}
                     tone="warning"
                     title="Pickup reminders"
@@ -62,6 +56,7 @@ const AlertSettingsSection = () => {
                     }
                 />
                 <ToggleRow
+                    Row={SettingsRow}
                     icon={Mail}
                     tone="info"
                     title="Email me a copy"

@@ -15,7 +15,6 @@ import { useZodForm } from "../../Components/forms/useZodForm";
 import { showToast } from "../../Components/toasts";
 import { findPresetName, IMAP_PORT, IMAP_PRESETS } from "../../Domain/inboxes";
 import { createTextSchema } from "../../Domain/schemas";
-import { useIsOffline } from "../../stores/syncStore";
 import AppPasswordField from "./AppPasswordField";
 import AppPasswordSteps from "./AppPasswordSteps";
 import { findFailedStep } from "./connectionSteps";
@@ -65,7 +64,6 @@ const ServerFields = ({ hasPortError }) => (
 const ImapFormScreen = ({ route }) => {
     const inbox = route.params?.inbox;
     const navigation = useNavigation();
-    const isOffline = useIsOffline();
     const [presetName, setPresetName] = useState(
         route.params?.presetName ?? findPresetName(inbox?.imapHost),
     );
@@ -109,9 +107,9 @@ const ImapFormScreen = ({ route }) => {
             }
             navigationButton="back"
             form={form}
-            submitLabel={isOffline ? "Needs connection" : testLabel}
+            submitLabel={testLabel}
             submitIcon={failedStep && RefreshCw}
-            isSubmitDisabled={isOffline}
+            needsConnection
             onSubmit={values =>
                 linking.mutateAsync({
                     ...values,

@@ -15,10 +15,9 @@ import { showToast } from "../../Components/toasts";
 import { useCalendar } from "../../Config/team";
 import { useLocalQuery } from "../../Database/hooks";
 import { listInboxes } from "../../Database/inboxes";
-import { formatDay } from "../../Domain/dateLabels";
-import { addMonths, getLocalDay, getMonth } from "../../Domain/dates";
+import { formatDay, formatInstantDay } from "../../Domain/dateLabels";
+import { addMonths, getMonth } from "../../Domain/dates";
 import { isScannable } from "../../Domain/inboxes";
-import { useIsOffline } from "../../stores/syncStore";
 import ProviderTile from "./ProviderTile";
 
 function listStartOptions(today) {
@@ -43,7 +42,6 @@ function createScanSchema(today) {
 
 const OlderMailScreen = ({ route }) => {
     const calendar = useCalendar();
-    const isOffline = useIsOffline();
     const inboxesQuery = useLocalQuery(["inboxes"], listInboxes);
     const requestScan = useApiRequest(scanOlderMail);
     const startOptions = listStartOptions(calendar.today);
@@ -69,8 +67,8 @@ const OlderMailScreen = ({ route }) => {
             title="Scan older mail"
             query={inboxesQuery}
             form={form}
-            submitLabel={isOffline ? "Needs connection" : "Start scan"}
-            isSubmitDisabled={isOffline}
+            submitLabel="Start scan"
+            needsConnection
             onSubmit={startScan}
         >
             {inbox && (
@@ -78,7 +76,7 @@ const OlderMailScreen = ({ route }) => {
                     <ListRow
                         leading={<ProviderTile provider={inbox.provider} />}
                         title={<EmailAddress address={inbox.address} />}
-                        subtitle={`Scanned back to ${formatDay(getLocalDay(inbox.scannedSince, calendar.timeZone), calendar)}`}
+                        subtitle={`Scanned back to ${formatInstantDay(inbox.scannedSince, calendar)}`}
                     />
                 </Card>
             )}

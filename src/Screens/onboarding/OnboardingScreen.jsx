@@ -96,12 +96,12 @@ const OnboardingScreen = () => {
                     onPress: () => navigation.navigate("PlaceForm"),
                 }}
             />
-            <View style={styles.promise}>
+            <View style={styles.privacyNote}>
                 <Icon icon={ShieldCheck} color="success" size={16} />
                 <AppText
                     variant="caption"
                     color="textSecondary"
-                    style={styles.promiseText}
+                    style={styles.privacyNoteText}
                 >
                     We never send, delete or change your mail
                 </AppText>
@@ -123,11 +123,11 @@ const styles = StyleSheet.create({
     title: { marginTop: spacing.md },
     step: { flexDirection: "row", gap: spacing.md },
     stepTexts: { flex: 1, gap: spacing.xxs },
-    promise: {
+    privacyNote: {
         flexDirection: "row",
         alignItems: "center",
         justifyContent: "center",
         gap: 6,
     },
-    promiseText: { flexShrink: 1 },
+    privacyNoteText: { flexShrink: 1 },
 });

@@ -67,7 +67,7 @@ const AddressRow = ({ order: { isStorePickup, placeLabel, shipToText } }) => {
 /** An order's packages, address, account and emails. */
 const DeliveryCard = ({ order, packages, emails }) => {
     const calendar = useCalendar();
-    const isAwaited = ["confirmed", "shipped"].includes(order.status);
+    const isUndelivered = ["confirmed", "shipped"].includes(order.status);
     return (
         <RowGroup>
             {packages.map((parcel, index) => (
@@ -77,7 +77,7 @@ const DeliveryCard = ({ order, packages, emails }) => {
                     title={`Package ${index + 1} of ${packages.length}`}
                 />
             ))}
-            {packages.length === 0 && isAwaited && (
+            {packages.length === 0 && isUndelivered && (
                 <ListRow
                     leading={<IconTile icon={Plus} />}
                     title="No package yet"

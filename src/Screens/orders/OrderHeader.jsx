@@ -5,9 +5,8 @@ import Icon from "../../Components/Icon";
 import Monogram from "../../Components/Monogram";
 import Amount from "../../Components/privacy/Amount";
 import { useIsMasked } from "../../Components/privacy/useMasking";
-import { showToast } from "../../Components/toasts";
 import Touchable from "../../Components/Touchable";
-import { useServices } from "../../Config/services";
+import { useCopyText } from "../../Components/useCopyText";
 import { createThemedStyles } from "../../Config/theme";
 import { spacing } from "../../Config/tokens";
 
@@ -17,15 +16,10 @@ const HeaderText = textProps => (
 
 const OrderHeader = ({ order }) => {
     const styles = useStyles();
-    const { clipboard } = useServices();
+    const copyText = useCopyText();
     const totalLabel = useIsMasked() ? "Total hidden" : "Order total";
     const hasNumber = order.orderNumber !== "";
     const hasTotal = order.total !== null;
-
-    const copyNumber = async () => {
-        await clipboard.writeText(order.orderNumber);
-        showToast("Order number copied");
-    };
 
     return (
         <View style={styles.header}>
@@ -35,7 +29,7 @@ const OrderHeader = ({ order }) => {
             <Touchable
                 accessibilityHint="Copies the order number"
                 disabled={!hasNumber}
-                onPress={copyNumber}
+                onPress={() => copyText("Order number", order.orderNumber)}
                 style={styles.names}
             >
                 <HeaderText variant="title" numberOfLines={1}>

@@ -1,24 +1,13 @@
 import Repeat from "lucide-react-native/icons/repeat";
 import UserRound from "lucide-react-native/icons/user-round";
 import IconTile from "../../Components/IconTile";
-import ListRow from "../../Components/ListRow";
 import RowGroup from "../../Components/RowGroup";
-import Toggle from "../../Components/Toggle";
+import ToggleRow from "../../Components/ToggleRow";
 import { useLocalMutation } from "../../Database/hooks";
 import { updateOrders } from "../../Database/orderEdits";
 import { setRetailerPersonal } from "../../Database/retailerRules";
 import { ORDER_ACTIONS, useOrderAction } from "./orderActions";
 import OrderConfirmSheet from "./OrderConfirmSheet";
-
-const ToggleRow = ({ icon, title, subtitle, ...toggleProps }) => (
-    <ListRow
-        isMultiline
-        leading={<IconTile icon={icon} tone="neutral" />}
-        title={title}
-        subtitle={subtitle}
-        trailing={<Toggle label={title} {...toggleProps} />}
-    />
-);
 
 const PersonalCard = ({ order, hasRetailerRule }) => {
     const { id, retailer, isPersonal } = order;
@@ -32,7 +21,7 @@ const PersonalCard = ({ order, hasRetailerRule }) => {
         <>
             <RowGroup>
                 <ToggleRow
-                    icon={UserRound}
+                    leading={<IconTile icon={UserRound} tone="neutral" />}
                     title="Personal order"
                     subtitle="Tracked, but left out of inventory, drops and taxes"
                     isOn={isPersonal}
@@ -42,7 +31,7 @@ const PersonalCard = ({ order, hasRetailerRule }) => {
                 />
                 {(isPersonal || hasRetailerRule) && (
                     <ToggleRow
-                        icon={Repeat}
+                        leading={<IconTile icon={Repeat} tone="neutral" />}
                         title={`Always for ${retailer}`}
                         subtitle="Its orders are personal from now on"
                         isOn={hasRetailerRule}

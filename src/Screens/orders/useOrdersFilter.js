@@ -1,11 +1,9 @@
 import { useEffect, useState } from "react";
-import { useDebounce } from "use-debounce";
+import { useDebouncedSearch } from "../../Components/useDebouncedSearch";
 import { useCalendar } from "../../Config/team";
 import { useLocalMutation } from "../../Database/hooks";
 import { clearNewCancellations } from "../../Database/orderEdits";
 import { getMonthRange } from "../../Domain/dates";
-
-const SEARCH_DEBOUNCE_MS = 150;
 
 /**
  * Holds the `criteria` of the Orders tab: { searchText, month, status, hasNewCancellation }.
@@ -34,10 +32,7 @@ export function useOrdersFilter(params) {
         }
     }, [hasNewCancellation, clearCancellations]);
 
-    const [debouncedText] = useDebounce(
-        criteria.searchText,
-        SEARCH_DEBOUNCE_MS,
-    );
+    const debouncedText = useDebouncedSearch(criteria.searchText);
     const searchText = criteria.searchText && debouncedText;
     // Text in the search field hides the month button, so a search covers all months.
     const range =

@@ -9,8 +9,8 @@ import ListRow from "../../Components/ListRow";
 import Monogram from "../../Components/Monogram";
 import PostalAddress from "../../Components/privacy/PostalAddress";
 import RowGroup from "../../Components/RowGroup";
-import { showToast } from "../../Components/toasts";
-import { useServices } from "../../Config/services";
+import { useCopyText } from "../../Components/useCopyText";
+import { countUnits } from "../../Domain/allocations";
 import { formatTrackingNumber } from "../../Domain/carriers";
 import {
     abbreviateIdentifier,
@@ -20,13 +20,8 @@ import {
 import { openRoute } from "../../Routes/navigation";
 
 const TrackingNumberRow = ({ parcel }) => {
-    const { clipboard } = useServices();
+    const copyText = useCopyText();
     const leading = <IconTile icon={Barcode} tone="neutral" />;
-
-    const copyNumber = async () => {
-        await clipboard.writeText(parcel.trackingNumber);
-        showToast("Tracking number copied");
-    };
 
     if (!parcel.trackingNumber) {
         return (
@@ -46,13 +41,13 @@ const TrackingNumberRow = ({ parcel }) => {
             title={formatTrackingNumber(parcel.trackingNumber)}
             subtitle={parcel.carrier || "Carrier not known yet"}
             trailing={<Icon icon={Copy} color="link" size={20} />}
-            onPress={copyNumber}
+            onPress={() => copyText("Tracking number", parcel.trackingNumber)}
         />
     );
 };
 
 const LinkedOrderRow = ({ order }) => {
-    const unitCount = order.items.reduce((sum, item) => sum + item.quantity, 0);
+    const unitCount = countUnits(order.items);
     const name =
         `${order.retailer} order ${abbreviateIdentifier(order.orderNumber)}`.trim();
     return (

@@ -1,12 +1,12 @@
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
-import { useDebounce } from "use-debounce";
 import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
 import CardList from "../../Components/layout/CardList";
 import ScreenLayout from "../../Components/layout/ScreenLayout";
 import PrivacyButton from "../../Components/privacy/PrivacyButton";
 import SearchField from "../../Components/SearchField";
+import { useDebouncedSearch } from "../../Components/useDebouncedSearch";
 import {
     useLocalMutation,
     useLocalQuery,
@@ -17,8 +17,6 @@ import { togglePackageOrder } from "../../Database/packageEdits";
 import { getPackage } from "../../Database/packages";
 import OrderRow from "../orders/OrderRow";
 
-const SEARCH_DELAY_MS = 150;
-
 async function listLinkedOrders(database, packageId) {
     const parcel = await getPackage(database, packageId);
     return parcel && listOrderSummaries(database, parcel.orderIds);
@@ -27,7 +25,7 @@ async function listLinkedOrders(database, packageId) {
 const PackageOrdersScreen = ({ navigation, route }) => {
     const { packageId } = route.params;
     const [typedText, setTypedText] = useState("");
-    const [searchText] = useDebounce(typedText, SEARCH_DELAY_MS);
+    const searchText = useDebouncedSearch(typedText);
     const linkedQuery = useLocalQuery(["linkedOrders", packageId], database =>
         listLinkedOrders(database, packageId),
     );

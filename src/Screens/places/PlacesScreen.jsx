@@ -10,13 +10,13 @@ import SummaryStrip from "../../Components/SummaryStrip";
 import { useCalendar } from "../../Config/team";
 import { useLocalQuery } from "../../Database/hooks";
 import { listPlacesWithCounts } from "../../Database/places";
+import { sumBy } from "../../Domain/sums";
 import { formatNumber } from "../../Domain/text";
 import PlaceCard from "./PlaceCard";
 
 function buildSummaryItems(places) {
     const formatSum = name =>
-        places &&
-        formatNumber(places.reduce((sum, place) => sum + place[name], 0));
+        places && formatNumber(sumBy(places, place => place[name]));
     return [
         { label: "Places", value: places?.length },
         {

@@ -5,8 +5,7 @@ import Icon from "../../Components/Icon";
 import LegalLinks from "../../Components/LegalLinks";
 import { useCalendar, useTeam } from "../../Config/team";
 import { spacing } from "../../Config/tokens";
-import { formatDay } from "../../Domain/dateLabels";
-import { getLocalDay } from "../../Domain/dates";
+import { formatInstantDay } from "../../Domain/dateLabels";
 import { getCurrentPlan, PLANS } from "../../Domain/plans";
 
 function describeCurrentPlan(team, calendar) {
@@ -15,10 +14,7 @@ function describeCurrentPlan(team, calendar) {
     if (!team.planExpiresAt) {
         return `${description}.`;
     }
-    const day = formatDay(
-        getLocalDay(team.planExpiresAt, team.timeZone),
-        calendar,
-    );
+    const day = formatInstantDay(team.planExpiresAt, calendar);
     return plan === "free"
         ? `${description}. Your paid plan ended ${day}.`
         : `${description}, paid through ${day}.`;

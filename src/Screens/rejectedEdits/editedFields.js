@@ -1,5 +1,6 @@
-import { amount, convertFields } from "../../Database/columnTypes";
+import { amount } from "../../Database/columnTypes";
 import { getTable } from "../../Database/tables";
+import { getChangedFields } from "../../Sync/rejections";
 
 const ACTION_VERBS = { create: "Add", update: "Edit", delete: "Delete" };
 
@@ -32,9 +33,9 @@ export function describeMutation({ action, entity }) {
 }
 
 /** Returns the values that the user entered in `mutation`, each as { name, label, kind, value }. */
-export function listEditedFields({ entity, changedFields }) {
-    const table = getTable(entity);
-    return Object.entries(convertFields(table, changedFields, "fromApi"))
+export function listEditedFields(mutation) {
+    const table = getTable(mutation.entity);
+    return Object.entries(getChangedFields(mutation))
         .filter(
             ([name, value]) =>
                 typeof value !== "object" && !/(Id|Key|Index)$/.test(name),

@@ -1,11 +1,12 @@
 import { useWindowDimensions, View } from "react-native";
 import AppText from "../../Components/AppText";
+import { useIsKeyboardOpen } from "../../Components/layout/useIsKeyboardOpen";
 import { useFormatAmount } from "../../Components/privacy/useMasking";
 import { createThemedStyles } from "../../Config/theme";
 import { radii, spacing } from "../../Config/tokens";
 import { calculatePayout, calculateProfit } from "../../Domain/profit";
 
-// Below this window height, the full preview and the keyboard would cover the form.
+// Below this window height, or above the keyboard, the full preview leaves the form too little room.
 const MIN_FULL_HEIGHT = 740;
 const MAX_HEADLINE_LENGTH = 20;
 
@@ -16,7 +17,8 @@ const MAX_HEADLINE_LENGTH = 20;
 const ProfitPreview = ({ payoutLabel = "Payout", amounts, caption }) => {
     const styles = useStyles();
     const formatAmount = useFormatAmount();
-    const isCompact = useWindowDimensions().height < MIN_FULL_HEIGHT;
+    const { height } = useWindowDimensions();
+    const isCompact = useIsKeyboardOpen() || height < MIN_FULL_HEIGHT;
     const needsCost = amounts.cost === null;
     const payoutText =
         amounts.revenue === undefined

@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import { useWatch } from "react-hook-form";
 import Banner from "../../Components/Banner";
 import Card from "../../Components/Card";
@@ -28,7 +27,9 @@ import {
     takeUnits,
 } from "../../Domain/allocations";
 import { formatDay } from "../../Domain/dateLabels";
+import { getMonth } from "../../Domain/dates";
 import { prorateFees } from "../../Domain/fees";
+import { formatMonthName } from "../../Domain/periods";
 import { formatSoldUnits } from "../../Domain/products";
 import { buildRefundValues, createRefundSchema } from "../../Domain/refundForm";
 import { calculateRefundable, hasResoldUnits } from "../../Domain/refunds";
@@ -61,7 +62,7 @@ const RefundPreview = ({ refundable }) => {
                           takeUnits(refundable.portions, restockQuantity),
                       ),
             }}
-            caption={`Counts in ${dayjs(values.refundedOn).format("MMMM")}. The sale stays as it was.`}
+            caption={`Counts in ${formatMonthName(getMonth(values.refundedOn))}. The sale stays as it was.`}
         />
     );
 };

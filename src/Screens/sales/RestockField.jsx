@@ -1,8 +1,7 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import Card from "../../Components/Card";
 import QuantityField from "../../Components/forms/QuantityField";
-import ListRow from "../../Components/ListRow";
-import Toggle from "../../Components/Toggle";
+import ToggleRow from "../../Components/ToggleRow";
 
 /** How many of a sale's `unitCount` units a refund puts back in stock. */
 const RestockField = ({ unitCount }) => {
@@ -22,17 +21,11 @@ const RestockField = ({ unitCount }) => {
     return (
         <>
             <Card>
-                <ListRow
-                    isMultiline
+                <ToggleRow
                     title="Put back in stock"
                     subtitle="It came back and you can sell it again."
-                    trailing={
-                        <Toggle
-                            label="Put back in stock"
-                            isOn={isRestocked}
-                            onChange={toggleRestock}
-                        />
-                    }
+                    isOn={isRestocked}
+                    onChange={toggleRestock}
                 />
             </Card>
             {isRestocked && (

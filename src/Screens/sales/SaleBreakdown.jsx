@@ -3,12 +3,11 @@ import AppText from "../../Components/AppText";
 import Card from "../../Components/Card";
 import DetailRow from "../../Components/DetailRow";
 import Divider from "../../Components/Divider";
+import LegendDot from "../../Components/LegendDot";
 import Amount from "../../Components/privacy/Amount";
 import { useFormatAmount } from "../../Components/privacy/useMasking";
 import ProfitText from "../../Components/ProfitText";
 import StackedBar from "../../Components/StackedBar";
-import Tile from "../../Components/Tile";
-import { useTheme } from "../../Config/theme";
 import { spacing } from "../../Config/tokens";
 import { calculatePayout, calculateProfit } from "../../Domain/profit";
 import { formatCount, formatNumber } from "../../Domain/text";
@@ -19,11 +18,6 @@ const COLORS = {
     cost: "chartBar",
     profit: "successFill",
     loss: "dangerFill",
-};
-
-const LegendDot = ({ color }) => {
-    const { colors } = useTheme();
-    return <Tile isRound size={8} backgroundColor={colors[color]} />;
 };
 
 /** "Item cost, 2 × $59.99" where several units all cost the same. */

@@ -17,14 +17,14 @@ import { listBoardEntries } from "../../Database/ledgerEntries";
 import { countSales } from "../../Database/sales";
 import { formatDayHeading } from "../../Domain/dateLabels";
 import { getMonth } from "../../Domain/dates";
-import { SHIP_STATES } from "../../Domain/shipStates";
+import { SHIP_STEPS } from "../../Domain/shipStates";
 import LedgerEntryRow from "./LedgerEntryRow";
 import UncostedSalesBanner from "./UncostedSalesBanner";
 
 const FILTERS = [
     { value: "all", label: "All" },
     { value: "needsCost", label: "Needs cost", isHiddenWhenEmpty: true },
-    ...Object.entries(SHIP_STATES).map(([value, { label }]) => ({
+    ...Object.entries(SHIP_STEPS).map(([value, { label }]) => ({
         value,
         label,
     })),

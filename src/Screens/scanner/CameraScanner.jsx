@@ -61,7 +61,7 @@ const CameraScanner = ({ isReady, receiving, modeSwitch, onType, onError }) => {
                     }
                 />
             </View>
-            <View style={styles.aim}>
+            <View style={styles.overlay}>
                 <Viewfinder />
                 <View style={[styles.hint, lookupCodes && styles.readHint]}>
                     {lookupCodes && <Icon icon={Check} color="onAccent" />}
@@ -105,7 +105,7 @@ export default CameraScanner;
 const useStyles = createThemedStyles(({ colors }) => ({
     screen: { flex: 1, backgroundColor: darkColors.background },
     bar: { backgroundColor: colors.scrim },
-    aim: {
+    overlay: {
         flex: 1,
         alignItems: "center",
         justifyContent: "center",

@@ -14,7 +14,7 @@ import MatchCard from "./MatchCard";
 
 const TITLE = "No match yet";
 
-function getAdvice(code, role) {
+function getSuggestion(code, role) {
     const addPackage = {
         label: "Add package with this number",
         onPress: () => openRoute("PackageForm", { code }),
@@ -43,7 +43,7 @@ function getAdvice(code, role) {
 
 /** Compact under the camera, which sets `onScanNext`, and illustrated under manual entry. */
 const NoMatch = ({ code, onScanNext }) => {
-    const { message, action, secondAction } = getAdvice(code, useRole());
+    const { message, action, secondAction } = getSuggestion(code, useRole());
     return (
         <View aria-live="polite">
             {onScanNext ? (

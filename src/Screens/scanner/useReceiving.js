@@ -11,13 +11,16 @@ export function useReceiving() {
 
     const addReceipt = receipt =>
         setReceipts(current => {
-            const earlier = current.find(
+            const previousReceipt = current.find(
                 ({ number }) => number === receipt.number,
             );
-            const wasMarked = receipt.wasMarked || Boolean(earlier?.wasMarked);
+            const wasMarked =
+                receipt.wasMarked || Boolean(previousReceipt?.wasMarked);
             return [
                 { ...receipt, wasMarked },
-                ...current.filter(each => each !== earlier),
+                ...current.filter(
+                    otherReceipt => otherReceipt !== previousReceipt,
+                ),
             ];
         });
 

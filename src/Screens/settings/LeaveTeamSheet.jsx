@@ -10,14 +10,16 @@ const LeaveTeamSheet = ({ membership: { id, team }, ...sheetProps }) => {
     const editCount = useSyncStore(
         state => state.queuedCount + state.rejectedCount,
     );
-    const departure = useApiMutation(endMembership, { onSuccess: updateUser });
+    const membershipRemoval = useApiMutation(endMembership, {
+        onSuccess: updateUser,
+    });
     return (
         <ConfirmSheet
             {...sheetProps}
             title={`Leave ${team.name}?`}
             message="Its records are cleared from this phone. To come back, you’ll need a new invite."
             confirmLabel="Leave team"
-            onConfirm={() => departure.mutate(id)}
+            onConfirm={() => membershipRemoval.mutate(id)}
         >
             <UnsentEditsWarning editCount={editCount} teamName={team.name} />
         </ConfirmSheet>

@@ -3,7 +3,6 @@ import FormScreen from "../../Components/forms/FormScreen";
 import TextField from "../../Components/forms/TextField";
 import { useZodForm } from "../../Components/forms/useZodForm";
 import { createTextSchema } from "../../Domain/schemas";
-import { useIsOffline } from "../../stores/syncStore";
 
 /** A screen that edits one name on the server. Other props go to its TextField. */
 const NameForm = ({ title, initialName, maxLength, onSave, ...fieldProps }) => {
@@ -11,13 +10,12 @@ const NameForm = ({ title, initialName, maxLength, onSave, ...fieldProps }) => {
         z.object({ name: createTextSchema(maxLength, "Enter a name.") }),
         { name: initialName },
     );
-    const isOffline = useIsOffline();
     return (
         <FormScreen
             title={title}
             form={form}
-            submitLabel={isOffline ? "Needs connection" : "Save name"}
-            isSubmitDisabled={isOffline}
+            submitLabel="Save name"
+            needsConnection
             onSubmit={({ name }) => onSave(name)}
         >
             <TextField

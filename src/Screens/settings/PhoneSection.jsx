@@ -4,7 +4,7 @@ import RowGroup from "../../Components/RowGroup";
 import Section from "../../Components/Section";
 import OptionSheet from "../../Components/sheets/OptionSheet";
 import { useSheet } from "../../Components/sheets/useSheet";
-import Toggle from "../../Components/Toggle";
+import ToggleRow from "../../Components/ToggleRow";
 import { usePreferencesStore } from "../../stores/preferencesStore";
 import SettingsRow from "./SettingsRow";
 
@@ -21,17 +21,13 @@ const PhoneSection = () => {
     return (
         <Section isMinor title="This phone">
             <RowGroup>
-                <SettingsRow
+                <ToggleRow
+                    Row={SettingsRow}
                     icon={EyeOff}
                     title="Privacy eye"
                     subtitle="Hide amounts and addresses"
-                    trailing={
-                        <Toggle
-                            label="Privacy eye"
-                            isOn={isMasked}
-                            onChange={toggleMasking}
-                        />
-                    }
+                    isOn={isMasked}
+                    onChange={toggleMasking}
                 />
                 <SettingsRow
                     icon={Moon}

@@ -12,7 +12,6 @@ import OptionCard from "../../Components/OptionCard";
 import { showToast } from "../../Components/toasts";
 import { spacing } from "../../Config/tokens";
 import { emailSchema } from "../../Domain/schemas";
-import { useIsOffline } from "../../stores/syncStore";
 import { ASSIGNABLE_ROLES, ROLE_NAMES } from "./roleDetails";
 
 const invitationSchema = z.object({
@@ -48,7 +47,6 @@ const RoleField = () => {
 const InviteScreen = () => {
     // The default is the role that sees the least.
     const form = useZodForm(invitationSchema, { email: "", role: "packer" });
-    const isOffline = useIsOffline();
     const requestInvitation = useApiRequest(inviteMember);
 
     const sendInvitation = async values => {
@@ -60,8 +58,8 @@ const InviteScreen = () => {
         <FormScreen
             title="Invite a teammate"
             form={form}
-            submitLabel={isOffline ? "Needs connection" : "Send invite"}
-            isSubmitDisabled={isOffline}
+            submitLabel="Send invite"
+            needsConnection
             onSubmit={sendInvitation}
         >
             <EmailField
