@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db.models import Prefetch
 
+from flipcrate.inboxes.models import SourceEmail
 from flipcrate.inventory.models import InventoryItem
 from flipcrate.orders.derivation.shipments import Shipment
 from flipcrate.orders.lots import find_used_lot_ids, reconcile_lots
@@ -12,6 +13,7 @@ from flipcrate.orders.models import Order, OrderItem, OrderStatus, ReviewReason
 from flipcrate.orders.review import assign_review_reasons
 from flipcrate.orders.write_buffer import WriteBuffer
 from flipcrate.packages.models import Package
+from flipcrate.parsing.results import EmailKind
 from flipcrate.teams.models import Team
 
 
@@ -37,6 +39,15 @@ def refresh_order_progress(*, team: Team, order_ids: Collection[UUID]) -> None:
         }
         assign_review_reasons(order=order, findings=findings, writes=writes)
     writes.flush_writes()
+    resend_refund_emails(order_ids)
+
+
+def resend_refund_emails(order_ids: Collection[UUID]) -> None:
+    """A refund email's JSON depends on its order's status, `is_personal` and items."""
+    emails = SourceEmail.objects.filter(
+        order_links__order__in=order_ids, parsed_kind=EmailKind.REFUND
+    )
+    SourceEmail.record_changes(emails.values_list("id", flat=True))
 
 
 def assign_shipping_times(

@@ -7,7 +7,6 @@ from django.db.models import Prefetch
 
 from flipcrate.alerts.models import AlertKind
 from flipcrate.alerts.services import create_alert
-from flipcrate.inboxes.models import SourceEmail
 from flipcrate.orders.derivation.order import DerivedOrder, derive_order
 from flipcrate.orders.detached_lots import reattach_lots
 from flipcrate.orders.details import assign_details
@@ -18,7 +17,6 @@ from flipcrate.orders.progress import assign_shipping_times, refresh_order_progr
 from flipcrate.orders.write_buffer import WriteBuffer
 from flipcrate.packages.reconciliation import PackageReconciler
 from flipcrate.packages.timeline import record_tracking_events
-from flipcrate.parsing.results import EmailKind
 from flipcrate.places.matching import PlaceMatcher
 from flipcrate.teams.models import Team
 
@@ -54,7 +52,6 @@ def rebuild_orders(*, team: Team, order_ids: Collection[UUID]) -> None:
             order_ids_without_packages.append(order.id)
         if alert_key := flag_new_cancellation(order=order, derived=derived, writes=writes):
             alert_keys[order] = alert_key
-        resend_refund_emails(order)
 
     writes.flush_writes()
     reattach_lots(order_ids)
@@ -94,11 +91,3 @@ def flag_new_cancellation(*, order: Order, derived: DerivedOrder, writes: WriteB
         has_new_cancellation=order.has_new_cancellation or is_new,
     )
     return f"{order.id}:{messages[-1].sent_at.timestamp()}:{len(messages)}" if is_new else ""
-
-
-def resend_refund_emails(order: Order) -> None:
-    """A refund email's JSON depends on its order's status and items."""
-    emails = [link.source_email for link in order.email_links.all()]
-    SourceEmail.record_changes(
-        email.id for email in emails if email.parsed_kind == EmailKind.REFUND
-    )

@@ -4,7 +4,7 @@ from decimal import Decimal
 import pytest
 
 from flipcrate.parsing.results import EmailKind
-from tests.client import get_cursor, pull_changes, pull_rows
+from tests.client import get_cursor, pull_changes, pull_rows, push_mutation
 from tests.factories.orders import OrderFactory
 from tests.order_mail import (
     BUNDLE,
@@ -124,3 +124,14 @@ def test_refund_for_a_cancellation_leaves_review(team, owner, canceled_rows):
         "cancel": None,
         "refund": None,
     }
+
+
+@pytest.mark.parametrize("fields", [{"status": "canceled"}, {"isPersonal": True}])
+def test_refund_leaves_review_when_the_user_takes_its_order_out_of_inventory(team, owner, fields):
+    scan_emails(team, build_confirmation(ETB), build_refund(ETB))
+    cursor = get_cursor(owner)
+
+    push_mutation(owner, "orders", "update", team.orders.get().id, **fields)
+
+    [row] = pull_changes(owner, cursor)["changes"]["sourceEmails"]
+    assert (row["parsedKind"], row["reviewReason"]) == ("refund", None)
