@@ -23,7 +23,7 @@ async function selectSummaries(
     // The inner query limits the rows first, so that items are read for one page only.
     const rows = await database.execute(
         `SELECT *,
-            (SELECT title FROM orderItems WHERE orderId = orders.id ORDER BY lineIndex LIMIT 1) AS title,
+            (SELECT title FROM orderItems WHERE orderId = orders.id ORDER BY lineIndex, id LIMIT 1) AS title,
             (SELECT coalesce(sum(quantity), 0) FROM orderItems WHERE orderId = orders.id) AS unitCount,
             (SELECT coalesce(sum(canceledQuantity), 0) FROM orderItems WHERE orderId = orders.id)
                 AS canceledUnitCount
@@ -186,7 +186,7 @@ export async function listOrdersWithItems(database, orderIds) {
             SELECT json_group_array(json_object(
                 'id', id, 'lineIndex', lineIndex, 'title', title, 'variant', variant, 'sku', sku,
                 'quantity', quantity, 'canceledQuantity', canceledQuantity, 'unitPrice', unitPrice
-            ) ORDER BY lineIndex)
+            ) ORDER BY lineIndex, id)
             FROM orderItems WHERE orderId = orders.id
         ) AS items
         FROM orders LEFT JOIN places ON places.id = shipToPlaceId

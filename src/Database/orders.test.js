@@ -202,3 +202,21 @@ test("new cancellations list the latest first", async () => {
         { id: "order-1", title: "Prismatic Evolutions ETB", unitCount: 2 },
     ]);
 });
+
+test.each([
+    ["item-1", "item-2"],
+    ["item-2", "item-1"],
+])(
+    "items with one lineIndex give the same title when %s arrives first",
+    async (...ids) => {
+        const items = ids.map(id => ({ id, title: id, lineIndex: 0 }));
+        const database = await openTestDatabase(buildOrderRows([{ items }]));
+
+        const [order] = await listOrdersByDay(database, {
+            filter: {},
+            timeZone: TIME_ZONE,
+        });
+
+        expect(order.title).toBe("item-1");
+    },
+);

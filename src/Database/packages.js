@@ -49,7 +49,7 @@ export async function selectPackages(database, clauses, parameters) {
             coalesce(
                 (SELECT title FROM orderItems WHERE id = packages.orderItemIds ->> 0),
                 (SELECT title FROM orderItems WHERE orderId = packages.orderIds ->> 0
-                    ORDER BY canceledQuantity = quantity, lineIndex LIMIT 1),
+                    ORDER BY canceledQuantity = quantity, lineIndex, id LIMIT 1),
                 (SELECT title FROM sales WHERE id = packages.saleId)
             ) AS itemTitle
         FROM packages ${clauses}`,

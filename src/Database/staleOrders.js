@@ -4,7 +4,8 @@ import { refreshDrops } from "./refreshDrops";
 export async function refreshStaleOrders(transaction) {
     await transaction.execute(
         `UPDATE orders SET searchDocument = concat_ws(' ', searchText, (
-            SELECT group_concat(searchText, ' ') FROM orderItems WHERE orderId = orders.id
+            SELECT group_concat(searchText, ' ' ORDER BY lineIndex, id)
+            FROM orderItems WHERE orderId = orders.id
         ))
         WHERE id IN staleOrders`,
     );

@@ -41,7 +41,7 @@ export const ordersDataSet = createSqlDataSet({
     source: "orders LEFT JOIN orderItems ON orderId = orders.id",
     keyColumn: "orders.rowid",
     condition: "orderedAt >= startInstant AND orderedAt < endInstant",
-    sortOrder: "orderedAt, orders.id, lineIndex",
+    sortOrder: "orderedAt, orders.id, lineIndex, orderItems.id",
     deriveFields: (row, { timeZone, previousRow }) => ({
         day: getLocalDay(row.orderedAt, timeZone),
         status: ORDER_STATUSES[row.status].label,

@@ -60,7 +60,8 @@ export default [
         titleKey TEXT,
         searchText TEXT
     )`,
-    "CREATE INDEX orderItemsByOrder ON orderItems (orderId, lineIndex)",
+    // Items that two phones added to one order can have the same `lineIndex`.
+    "CREATE INDEX orderItemsByOrder ON orderItems (orderId, lineIndex, id)",
     "CREATE INDEX orderItemsByTitle ON orderItems (titleKey)",
     "CREATE INDEX orderItemsByPrice ON orderItems (unitPrice, orderId)",
 
