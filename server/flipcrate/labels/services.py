@@ -6,7 +6,7 @@ from rest_framework.exceptions import NotFound
 from flipcrate.api.errors import NotAllowedError, RequestError
 from flipcrate.labels.models import Label, LabelSource, PendingPurchase
 from flipcrate.labels.pdfs import store_pdf, validate_pdf
-from flipcrate.packages.services import create_outbound_package
+from flipcrate.packages.services import create_outbound_package, delete_package
 from flipcrate.sales.models import Sale
 from flipcrate.sync.transactions import lock_team
 from flipcrate.teams.models import Member, Role, Team
@@ -84,7 +84,7 @@ def remove_label(*, team: Team, label_id: UUID) -> None:
         label = get_object_or_404(team.labels, id=label_id)
         label.delete()
         if label.package:
-            label.package.delete()
+            delete_package(team=team, package=label.package)
 
 
 def read_label_pdf(*, member: Member, label_id: UUID) -> bytes:

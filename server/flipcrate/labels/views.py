@@ -21,7 +21,7 @@ from flipcrate.labels.serializers import (
     RateSerializer,
 )
 from flipcrate.labels.services import attach_label, read_label_pdf, remove_label, set_label_sharing
-from flipcrate.teams.models import MANAGER_ROLES, Role
+from flipcrate.teams.models import ALL_ROLES, MANAGER_ROLES
 
 # An upper bound on an upload's boundaries, part headers and text fields.
 MULTIPART_OVERHEAD_BYTE_COUNT = 16 * 1024
@@ -88,7 +88,7 @@ class LabelSharingView(TeamView):
 
 
 class LabelPdfView(TeamView):
-    allowed_roles = tuple(Role)
+    allowed_roles = ALL_ROLES
 
     @extend_schema(responses={(200, "application/pdf"): OpenApiTypes.BINARY})
     def get(self, request: TeamRequest, label_id: UUID) -> HttpResponse:

@@ -4,6 +4,7 @@ from flipcrate.teams.models import Plan, Team
 from tests.client import create_client, get_cursor, pull_changes, push_mutation
 from tests.factories.sales import SaleFactory
 from tests.labels.api import attach_pdf, download_pdf, list_stored_files
+from tests.order_mail import build_notice, scan_emails
 
 
 @pytest.fixture
@@ -30,6 +31,14 @@ def test_next_pull_deletes_the_label_and_its_package(owner, label):
 
     deletions = pull_changes(owner, cursor)["deletions"]
     assert deletions == {"labels": [label["id"]], "packages": [label["packageId"]]}
+
+
+def test_carrier_email_does_not_restore_a_removed_labels_package(team, owner, label):
+    remove_label(owner, label)
+
+    scan_emails(team, build_notice("in_transit", number=label["trackingNumber"]))
+
+    assert not team.packages.exists()
 
 
 def test_removed_label_can_be_attached_to_the_right_sale(team, owner, label):
