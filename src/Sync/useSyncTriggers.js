@@ -12,6 +12,19 @@ function getSubscription() {
     return { accessToken: tokens?.accessToken, teamId };
 }
 
+/** connectLiveUpdates with a new socket on foreground, because a suspended one can stay half-open. */
+function connectAcrossSuspensions(options) {
+    let disconnectSocket = connectLiveUpdates(options);
+    const unsubscribe = subscribeToForeground(() => {
+        disconnectSocket();
+        disconnectSocket = connectLiveUpdates(options);
+    });
+    return () => {
+        unsubscribe();
+        disconnectSocket();
+    };
+}
+
 /** Syncs at start, on reconnect, on foreground, on WebSocket messages and after a failure. */
 export function useSyncTriggers() {
     const { apiUrl, network, syncEngine } = useServices();
@@ -23,7 +36,7 @@ export function useSyncTriggers() {
         if (isConnected) {
             synchronize();
             const { openSocket } = network;
-            return connectLiveUpdates({
+            return connectAcrossSuspensions({
                 apiUrl,
                 openSocket,
                 getSubscription,
