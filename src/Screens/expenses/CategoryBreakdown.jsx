@@ -1,15 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import Card from "../../Components/Card";
 import DetailRow from "../../Components/DetailRow";
+import LegendDot from "../../Components/LegendDot";
 import Amount from "../../Components/privacy/Amount";
 import StackedBar from "../../Components/StackedBar";
-import Tile from "../../Components/Tile";
-import { useTheme } from "../../Config/theme";
 import { spacing } from "../../Config/tokens";
 import { getCategory } from "./categories";
 
 const CategoryBreakdown = ({ categoryTotals }) => {
-    const { colors } = useTheme();
     const segments = categoryTotals.map(({ category, amount }) => ({
         label: category,
         value: amount,
@@ -23,13 +21,7 @@ const CategoryBreakdown = ({ categoryTotals }) => {
                 {segments.map(({ label, value, color }) => (
                     <DetailRow
                         key={label}
-                        leading={
-                            <Tile
-                                isRound
-                                size={8}
-                                backgroundColor={colors[color]}
-                            />
-                        }
+                        leading={<LegendDot color={color} />}
                         label={label}
                     >
                         <Amount cents={value} />

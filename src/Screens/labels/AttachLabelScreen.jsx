@@ -40,8 +40,9 @@ const AttachLabelForm = ({ shipment }) => {
             title={TITLE}
             form={form}
             submitIcon={isOffline ? WifiOff : Paperclip}
-            submitLabel={isOffline ? "Needs connection" : "Attach label"}
-            isSubmitDisabled={isOffline || shipment.labelId !== null}
+            submitLabel="Attach label"
+            needsConnection
+            isSubmitDisabled={shipment.labelId !== null}
             onSubmit={values => uploadLabel({ saleId: shipment.id, ...values })}
             onSaved={({ id }) =>
                 navigation.replace("LabelDetail", { labelId: id })

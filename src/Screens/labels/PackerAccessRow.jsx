@@ -1,18 +1,15 @@
 import Users from "lucide-react-native/icons/users";
 
 import IconTile from "../../Components/IconTile";
-import ListRow from "../../Components/ListRow";
-import Toggle from "../../Components/Toggle";
-
-const TITLE = "Let packers open it";
+import ToggleRow from "../../Components/ToggleRow";
 
 const PackerAccessRow = ({ isShared, onChange }) => (
-    <ListRow
-        isMultiline
+    <ToggleRow
         leading={<IconTile icon={Users} tone="pending" />}
-        title={TITLE}
+        title="Let packers open it"
         subtitle="Marketplace labels can show your sale price."
-        trailing={<Toggle label={TITLE} isOn={isShared} onChange={onChange} />}
+        isOn={isShared}
+        onChange={onChange}
     />
 );
 

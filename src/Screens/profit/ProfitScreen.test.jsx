@@ -16,9 +16,14 @@ function openProfit(rows) {
     return renderApp({ rows: { ...ROWS, ...rows }, route: "Profit" });
 }
 
-test("the month is its sales profit less its expenses, which open", async () => {
+test("the month is its sales profit less its expenses", async () => {
     await openProfit();
+
     expect(screen.getByText("+$5.00")).toBeOnTheScreen();
+});
+
+test("the month’s expenses open their list", async () => {
+    await openProfit();
 
     await pressButton(/−\$6\.00/);
 
@@ -55,12 +60,17 @@ test("the privacy eye masks the chart’s axis", async () => {
     expect(screen.queryAllByText(/\$\d/, INCLUDE_HIDDEN)).toHaveLength(0);
 });
 
-test("sales that need a cost are counted, and open on the Sales Board", async () => {
+test("sales that need a cost are counted", async () => {
     await openProfit({ inventoryItems: [buildLot({ unitCost: null })] });
+
     expect(screen.getByText("1 sale needs a cost")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /Prismatic/ })).toHaveTextContent(
         /Needs cost/,
     );
+});
+
+test("sales that need a cost open on the Sales Board", async () => {
+    await openProfit({ inventoryItems: [buildLot({ unitCost: null })] });
 
     await pressButton("Show");
 

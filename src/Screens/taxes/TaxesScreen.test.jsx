@@ -13,7 +13,7 @@ const UNCOSTED_ROWS = {
 };
 const NEEDS_COST = { filter: "needsCost" };
 
-test("a chosen year is summarized, and sets the range of its export", async () => {
+async function openPreviousYear() {
     await renderApp({
         route: "Taxes",
         rows: {
@@ -21,13 +21,22 @@ test("a chosen year is summarized, and sets the range of its export", async () =
             sales: [buildSale({ soldAt: "2025-12-31" })],
         },
     });
-
     await pressButton("Year: 2026");
     await pressButton("2025", "radio");
+}
+
+test("a chosen year is summarized", async () => {
+    await openPreviousYear();
+
     expect(await screen.findAllByText("$11.00")).toHaveLength(2);
     expect(screen.getByText("Nothing to fix")).toBeOnTheScreen();
+});
+
+test("a chosen year sets the range of its export", async () => {
+    await openPreviousYear();
 
     await pressButton("Export 2025 records");
+
     expect(
         await screen.findByRole("button", { name: "To: Dec 31, 2025" }),
     ).toBeOnTheScreen();
