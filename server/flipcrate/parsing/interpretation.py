@@ -84,12 +84,13 @@ def add_orders(email: ParsedEmail, layout: Layout, markup: Markup, is_partial: b
     if not retailer.name:
         return email
     markup_orders = {normalize_order_number(order.order_number): order for order in markup.orders}
-    mentions = find_order_mentions(email.headers.subject, layout, retailer.order_number_pattern)
+    mentions = find_order_mentions(email.headers.subject, layout, retailer)
     mentioned_keys = {normalize_order_number(mention.order_number) for mention in mentions}
     if not mentioned_keys.issuperset(markup_orders):
         mentions = [OrderMention(order.order_number) for order in markup_orders.values()]
     context = OrderContext(
         kind=email.kind,
+        subject=email.headers.subject,
         is_partial=is_partial,
         default_currency=get_dollar_currency(email.headers.sender),
         prints_unit_prices=retailer.prints_unit_prices,

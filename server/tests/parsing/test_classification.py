@@ -177,3 +177,17 @@ def test_shipping_label_overrides_service_wording():
 )
 def test_cart_reminder_or_review_request_under_vague_subject_is_unknown(rows):
     assert parse_rows(rows, subject="Your order, Dana").kind == "unknown"
+
+
+@pytest.mark.parametrize("subject", ["Order update", "An update about your order"])
+@pytest.mark.parametrize(
+    ("rows", "expected_kind"),
+    [
+        (f"Thanks for your order! If there is a problem, write to us.\n{RECEIPT}", "order"),
+        (f"Your order is confirmed.\n{RECEIPT}", "order"),
+        (f"Thanks for your order. It is delayed.\n{RECEIPT}", "unknown"),
+        ("We are still working on your order.\nOrder #100245", "unknown"),
+    ],
+)
+def test_body_decides_whether_an_update_is_a_confirmation(subject, rows, expected_kind):
+    assert parse_rows(rows, subject=subject).kind == expected_kind

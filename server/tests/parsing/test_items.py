@@ -201,3 +201,46 @@ def test_subtotal_prices_the_single_item_of_a_confirmation(subject, expected_pri
     order = parse_order(rows, subject=subject)
 
     assert describe_items(order.items) == [("Trail Runner", 1, expected_price)]
+
+
+@pytest.mark.parametrize("quantity", ["2 pcs", "2 units", "2 ea"])
+@pytest.mark.parametrize(
+    "row",
+    [
+        "Desk Lamp | {} | $40.00",
+        "{} | Desk Lamp | $40.00",
+        "Desk Lamp<br>{} | $40.00",
+        "Desk Lamp<br>Qty: {} | $40.00",
+        "Desk Lamp {} @ $20.00",
+        "Desk Lamp {} $20.00 $40.00",
+    ],
+)
+def test_quantity_with_a_unit(row, quantity):
+    order = parse_order(f"{row.format(quantity)}\nTotal | $40.00")
+
+    assert describe_items(order.items) == [("Desk Lamp", 2, "20.00")]
+
+
+@pytest.mark.parametrize("quantity", ["Qty: 2", "2"])
+def test_pack_size_is_no_quantity(quantity):
+    order = parse_order(f"Matte Sleeves<br>50 pcs | {quantity} | $40.00\nTotal | $40.00")
+
+    assert describe_items(order.items) == [("Matte Sleeves", 2, "20.00")]
+
+
+@pytest.mark.parametrize(
+    ("subject", "heading", "expected_titles"),
+    [
+        ("Your order was canceled", "Fans are also into", []),
+        ("Your order was canceled", "Order details\nFans are also into", []),
+        ("Cancellation notice", "We had to cancel the following item.", ["Walnut Tray"]),
+        ("Canceled: Walnut Tray", "We are sorry.", ["Walnut Tray"]),
+    ],
+)
+def test_product_without_quantity_is_canceled_only_if_the_email_says_so(
+    subject, heading, expected_titles
+):
+    order = parse_order(f'{heading}\n<img alt="Walnut Tray">Walnut Tray<br>$24.99', subject=subject)
+
+    assert [item.title for item in order.items] == expected_titles
+    assert not order.needs_review

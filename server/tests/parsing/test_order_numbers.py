@@ -70,3 +70,56 @@ def test_order_reference_without_digits():
 @pytest.mark.parametrize("rows", ["Order: CONFIRMED", "Save with order code SPRING20"])
 def test_status_or_promotion_code_is_no_order_number(rows):
     assert parse_rows(rows).orders == ()
+
+
+@pytest.mark.parametrize("label", ["Order #", "Confirmation #"])
+@pytest.mark.parametrize("title", ["The Order 1886", "Law & Order 1990", "990v6"])
+def test_number_in_a_title_is_no_order_number(title, label):
+    email = parse_rows(f"{title} | Qty: 1\n{label}100245", subject=f"Order confirmed: {title}")
+
+    assert [order.order_number for order in email.orders] == ["100245"]
+
+
+def test_store_name_before_the_label_is_no_title():
+    email = parse_rows("Transaction ID: 99120031", subject="Acme Order 1886 confirmed")
+
+    assert email.orders[0].order_number == "1886"
+
+
+@pytest.mark.parametrize("order_number", ["57", "572"])
+@pytest.mark.parametrize("rows", ["Order #{}", "Order ID: {}", "Order: {}", "Your order {} is in."])
+def test_short_order_number(rows, order_number):
+    assert parse_rows(rows.format(order_number)).orders[0].order_number == order_number
+
+
+@pytest.mark.parametrize("rows", ["Minimum order: 25", "Order 12 or more", "Order #\n12 March"])
+def test_count_or_day_is_no_order_number(rows):
+    assert parse_rows(rows).orders == ()
+
+
+@pytest.mark.parametrize("label", ["Confirmation #", "Invoice no. ", "Purchase ID: ", "Ref: "])
+def test_two_orders_under_another_label(label):
+    orders = parse_rows(f"""
+        {label}100245
+        Desk Lamp | Qty: 1 | $20.00
+        Total | $20.00
+        {label}100246
+        Oak Tray | Qty: 1 | $15.00
+        Total | $15.00
+    """).orders
+
+    assert [(order.order_number, order.items[0].title, order.total) for order in orders] == [
+        ("100245", "Desk Lamp", 20),
+        ("100246", "Oak Tray", 15),
+    ]
+
+
+def test_transaction_id_per_item_is_one_order():
+    [order] = parse_rows("""
+        Thanks for your order.
+        Desk Lamp<br>Transaction ID: 100245 | Qty: 1 | $20.00
+        Oak Tray<br>Transaction ID: 100246 | Qty: 1 | $15.00
+        Total | $35.00
+    """).orders
+
+    assert (len(order.items), order.total) == (2, 35)

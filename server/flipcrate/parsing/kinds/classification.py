@@ -13,8 +13,9 @@ from flipcrate.parsing.kinds.subjects import (
     RETURN_SUBJECT,
     SERVICE_SUBJECT,
     UNRELATED_SUBJECT,
+    UPDATE_SUBJECT,
 )
-from flipcrate.parsing.kinds.topics import Topic, match_topic
+from flipcrate.parsing.kinds.topics import CONDITION, QUESTION, Topic, match_topic
 from flipcrate.parsing.receipt.sections import CANCELED_STATUS
 from flipcrate.parsing.shipping.shipments import LABELLED_NUMBERS
 from flipcrate.parsing.text import compile_pattern
@@ -24,10 +25,16 @@ ORDER_TOPICS = (Topic.ORDERED, Topic.CANCELED, Topic.REFUNDED)
 SENTENCE_BREAK = re.compile(r"(?<=[.!?]) (?=\D)")
 
 PARTIAL_WORDING = compile_pattern(r"\b(?:part|partial\w*|some|items?|products?)\b")
-REMAINDER_WORDING = compile_pattern(r"""
+PARTIAL_BODY_WORDING = compile_pattern(r"""
     \b(?:(?:rest|remainder) of (?:your|the) order
-    |(?:remaining|other) items (?:\w+ ){0,3}(?:will|are))\b
+    |(?:remaining|other) items (?:\w+ ){0,3}(?:will|are)
+    |following (?:item|product)s?|(?:item|product)s? (?:listed )?below)\b
 """)
+CHANGE_WORDING = compile_pattern(r"""
+    \b(?:delay\w*|back-?order\w*|release date|on hold|out of stock|unavailable|declined|problem
+    |updated|changed|adjusted|modified|rescheduled|new (?:\w+ ){0,2}date|longer than|sorry)\b
+""")
+CONDITIONAL_CLAUSE = compile_pattern(f"{QUESTION}|{CONDITION}")
 PRODUCT_TITLE = compile_pattern(r"""
     [\"“][^\"“”]*[\"”]|(?<=\border) (?:of|for) .*?(?= (?:has|have|is|was)\b| \w+ed\W*$|$)
 """)
@@ -53,7 +60,9 @@ class Announcement(NamedTuple):
     sentence: str
 
     def is_partial(self, layout: Layout) -> bool:
-        return bool(PARTIAL_WORDING.search(self.sentence) or REMAINDER_WORDING.search(layout.text))
+        return bool(
+            PARTIAL_WORDING.search(self.sentence) or PARTIAL_BODY_WORDING.search(layout.text)
+        )
 
 
 def find_announcement(subject: str, layout: Layout) -> Announcement | None:
@@ -88,7 +97,7 @@ def remove_product_title(subject: str) -> str:
 
 
 def find_body_announcement(headline: str, layout: Layout) -> Announcement | None:
-    is_notice = NOTICE_SUBJECT.search(headline)
+    is_notice = is_change_notice(headline, layout)
     is_thanks = THANKS.search(headline) and not is_notice
     if PARCEL_SUBJECT.search(headline) or LABELLED_NUMBERS.search(layout.text):
         default = Announcement(Topic.ORDERED if is_thanks else Topic.SHIPPED, headline)
@@ -101,6 +110,15 @@ def find_body_announcement(headline: str, layout: Layout) -> Announcement | None
             return announcement
     is_confirmation = not is_notice and any(map(THANKS.search, sentences))
     return Announcement(Topic.ORDERED, headline) if is_confirmation else None
+
+
+def is_change_notice(headline: str, layout: Layout) -> bool:
+    if NOTICE_SUBJECT.search(headline):
+        return True
+    return bool(UPDATE_SUBJECT.search(headline)) and any(
+        CHANGE_WORDING.search(CONDITIONAL_CLAUSE.sub("", sentence))
+        for sentence in list_opening_sentences(layout)
+    )
 
 
 def find_parcel_announcement(layout: Layout) -> Announcement | None:

@@ -7,6 +7,7 @@ from flipcrate.parsing.kinds.subjects import (
     BARE_ORDER_SUBJECT,
     NOTICE_SUBJECT,
     REVIEW_REQUEST,
+    UPDATE_SUBJECT,
 )
 from flipcrate.parsing.order_numbers import ORDER_LABEL
 from flipcrate.parsing.results import EmailKind, ParsedEmail
@@ -58,6 +59,8 @@ def is_purchase(email: ParsedEmail, layout: Layout, *, is_announced: bool) -> bo
         return True
     if is_service(email, layout) or is_review_request(email, layout):
         return False
+    if UPDATE_SUBJECT.search(email.headers.subject):
+        return is_announced and any(order.items or order.total for order in email.orders)
     return is_announced or is_plain_receipt(email)
 
 

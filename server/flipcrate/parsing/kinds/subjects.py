@@ -33,10 +33,12 @@ SERVICE_SUBJECT = compile_pattern(r"""
 """)
 # Follows a confirmation and may repeat all of it. Only its body says whether the order changed.
 NOTICE_SUBJECT = compile_pattern(r"""
-    \b(?:problem|issue|action (?:required|needed)|delay(?:ed)?|reminder|changed?|updated?
+    \b(?:problem|issue|action (?:required|needed)|delay(?:ed)?|reminder|changed?|updated
     |adjust(?:ed|ment)|release date|on hold|back-?order\w*|verify|review|forg[eo]t
-    |rescheduled|(?:about|regarding) your)\b
+    |rescheduled|(?<!update )(?:about|regarding) your)\b
 """)
+# Heads a notice or, at a store that gives all its mail one subject, the confirmation.
+UPDATE_SUBJECT = compile_pattern(r"\bupdate\b")
 # Implies a parcel without saying how far it has come.
 PARCEL_SUBJECT = compile_pattern(r"""
     \b(?:shipping|shipment|delivery|tracking) (?:update|notification|estimate|number|info)

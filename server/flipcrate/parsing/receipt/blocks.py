@@ -45,6 +45,10 @@ def is_detail(token: Token) -> bool:
     return token.type not in TEXT_TYPES
 
 
+def is_quantity(token: Token) -> bool:
+    return token.type is TokenType.QUANTITY or (token.type is TokenType.NUMBER and is_detail(token))
+
+
 def list_blocks(tokens: Sequence[Token], summary_indexes: range) -> list[Block]:
     blocks = []
     for section, run in split_runs(tokens, summary_indexes):
@@ -83,12 +87,9 @@ def is_itemized_title(tokens: Sequence[Token], index: int) -> bool:
     if index + 1 == len(tokens) or tokens[index].type not in (*TEXT_TYPES, TokenType.ADDRESS):
         return False
     token, next_token = tokens[index : index + 2]
-    is_quantity = next_token.type is TokenType.QUANTITY or (
-        next_token.type is TokenType.NUMBER and is_detail(next_token)
-    )
     line, next_line = token.line, next_token.line
     is_nested = line is next_line or line.shared_depth < next_line.shared_depth
-    return is_quantity and is_nested and can_be_itemized_title(token.text)
+    return is_quantity(next_token) and is_nested and can_be_itemized_title(token.text)
 
 
 def remove_other_amounts(run: list[Token]) -> list[Token]:

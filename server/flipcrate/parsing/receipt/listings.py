@@ -8,7 +8,13 @@ from flipcrate.parsing.amounts import FREE, ZERO
 from flipcrate.parsing.receipt.blocks import Block, is_detail
 from flipcrate.parsing.receipt.sections import Section
 from flipcrate.parsing.receipt.titles import find_title_index, read_title
-from flipcrate.parsing.receipt.tokens import QUANTITY_LABEL, Token, TokenType
+from flipcrate.parsing.receipt.tokens import (
+    COUNT_UNIT,
+    QUANTITY_LABEL,
+    UNIT_COUNT,
+    Token,
+    TokenType,
+)
 from flipcrate.parsing.receipt.wording import MAX_TITLE_LENGTH, is_variant
 from flipcrate.parsing.text import compile_pattern
 
@@ -22,6 +28,7 @@ SIZE = compile_pattern(r"(?:[a-z]{1,2} ?)?\d{1,2}(?:\.\d)?(?: ?[a-z]{1,2})?|\d?x
 PRODUCT_CODE = compile_pattern(r"^(?=\S*\d)[\w.-]{6,}$|\d{5}")
 # A quantity printed like an amount: "3.00".
 DECIMAL_COUNT = compile_pattern(r"\d{1,3}\.00$")
+TRAILING_COUNT = compile_pattern(rf" (\d{{1,4}})(?:{COUNT_UNIT})?$")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -52,7 +59,7 @@ def read_listing(block: Block) -> Listing:
     quantity = find_quantity(block, title_index, prices)
     if quantity is None:
         title, quantity = split_trailing_quantity(title, prices)
-    elif lot_count := find_lot_count(block, title_index):
+    elif lot_count := find_lot_count(block, title_index, prices):
         title, quantity = block.head[title_index].line.text[:MAX_TITLE_LENGTH], lot_count
     property_types = {TokenType.VARIANT, TokenType.SKU, TokenType.PROPERTY}
     return Listing(
@@ -77,8 +84,16 @@ def list_prices(block: Block) -> tuple[Decimal, ...]:
 
 
 def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -> int | None:
-    if labelled_quantities := block.list_details(TokenType.QUANTITY):
-        return int(labelled_quantities[0].text)
+    quantities = block.list_details(TokenType.QUANTITY)
+    # Beside any other quantity, a line such as "50 pcs" is the size of a pack.
+    for token in quantities:
+        if not UNIT_COUNT.fullmatch(token.line.text):
+            return int(token.text)
+    column_quantity = find_column_quantity(block, title_index, prices)
+    return int(quantities[0].text) if quantities and column_quantity is None else column_quantity
+
+
+def find_column_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -> int | None:
     cells = [token for token in block.details if token.line.is_next_cell]
     if block.head[title_index].line.is_next_cell:
         cells = block.head[:title_index][-2:] + cells
@@ -93,21 +108,29 @@ def find_quantity(block: Block, title_index: int, prices: tuple[Decimal, ...]) -
     return next(reversed(proven_numbers or numbers), None)
 
 
-def find_lot_count(block: Block, title_index: int) -> int | None:
+def find_lot_count(block: Block, title_index: int, prices: tuple[Decimal, ...]) -> int | None:
     """Return the 2 of "Toploaders x25" above "Qty: 2", where the 25 is part of the title."""
     quantities = block.list_details(TokenType.QUANTITY)
-    if [bool(QUANTITY_WORD.search(token.line.text)) for token in quantities] != [False, True]:
+    title_line = block.head[title_index].line
+    if not quantities or quantities[0].line is not title_line or has_quantity_label(quantities[0]):
         return None
-    lot_size, lot_count = quantities
-    is_in_title = lot_size.line is block.head[title_index].line
-    return int(lot_count.text) if is_in_title and lot_size.text != lot_count.text else None
+    if len(quantities) == 2 and has_quantity_label(quantities[1]):
+        lot_count: int | None = int(quantities[1].text)
+    else:
+        column_quantity = find_column_quantity(block, title_index, prices)
+        lot_count = column_quantity if find_unit_price(prices, column_quantity) else None
+    return None if lot_count == int(quantities[0].text) else lot_count
+
+
+def has_quantity_label(token: Token) -> bool:
+    return bool(QUANTITY_WORD.search(token.line.text))
 
 
 def split_trailing_quantity(title: str, prices: tuple[Decimal, ...]) -> tuple[str, int | None]:
     """Split a table row that lost its columns, such as "Booster Box 2 $10.00 $20.00"."""
-    shorter_title, _, last_word = title.rpartition(" ")
-    if shorter_title and last_word.isdecimal() and find_unit_price(prices, int(last_word)):
-        return shorter_title, int(last_word)
+    match = TRAILING_COUNT.search(title)
+    if match and find_unit_price(prices, int(match[1])):
+        return title[: match.start()], int(match[1])
     return title, None
 
 

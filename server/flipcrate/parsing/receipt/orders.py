@@ -2,6 +2,7 @@
 
 from bisect import bisect_right
 from dataclasses import dataclass, replace
+from decimal import Decimal
 
 from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.order_numbers import OrderMention, normalize_order_number
@@ -13,16 +14,21 @@ from flipcrate.parsing.receipt.reconciliation import (
     select_likely_listings,
     sum_items,
 )
+from flipcrate.parsing.receipt.row_titles import mark_row_titles
 from flipcrate.parsing.receipt.sections import Section
 from flipcrate.parsing.receipt.summaries import Summary, read_summary
 from flipcrate.parsing.receipt.tokens import Token, split_tokens
 from flipcrate.parsing.results import EmailKind, ParsedOrder
 from flipcrate.parsing.schema_org import MarkupOrder
 
+# A subject truncates a long title.
+SUBJECT_TITLE_LENGTH = 15
+
 
 @dataclass(frozen=True, kw_only=True)
 class OrderContext:
     kind: EmailKind
+    subject: str
     # True if the email says that it cancels only some of the order's lines.
     is_partial: bool
     # The currency of an amount that names none.
@@ -38,7 +44,7 @@ def extract_orders(
     order_numbers = {mention.order_number for mention in mentions}
     if not order_numbers:
         return ()
-    tokens = split_tokens(layout.lines)
+    tokens = mark_row_titles(split_tokens(layout.lines))
     if len(order_numbers) == 1:
         return (read_order(mentions[0].order_number, tokens, context),)
     summary = read_summary(tokens)
@@ -119,7 +125,7 @@ def read_order(order_number: str, tokens: list[Token], context: OrderContext) ->
     listings, canceled_listings = split_listings(read_listings(tokens, summary), context.kind)
     if context.kind is EmailKind.ORDER:
         listings = price_only_listing(listings, summary)
-    reconciliation = reconcile_items(listings, summary, context.prints_unit_prices)
+    reconciliation = reconcile_listings(listings, tokens, summary, context)
     # The markup of later emails repeats the whole order, whichever lines they ship or cancel.
     if markup and markup.listings and context.kind is EmailKind.ORDER:
         reconciliation = prefer_markup_items(reconciliation, markup, summary)
@@ -147,6 +153,28 @@ def read_order(order_number: str, tokens: list[Token], context: OrderContext) ->
         refund_amount=summary.refund if context.kind is EmailKind.REFUND else None,
         needs_review=needs_review_by_kind.get(context.kind, False),
     )
+
+
+def reconcile_listings(
+    listings: list[Listing], tokens: list[Token], summary: Summary, context: OrderContext
+) -> Reconciliation:
+    amounts = list_amounts(tokens[: summary.token_indexes.start or None])
+    reconciliation = reconcile_items(listings, summary, context.prints_unit_prices, amounts)
+    if reconciliation.is_consistent or context.kind is not EmailKind.CANCEL or context.is_partial:
+        return reconciliation
+    # An item limits a whole cancellation to that line, so an image and a price do not suffice.
+    canceled_listings = [
+        listing
+        for listing in listings
+        if listing.is_itemized
+        or listing.section is Section.CANCELED
+        or listing.title[:SUBJECT_TITLE_LENGTH] in context.subject
+    ]
+    return reconcile_items(canceled_listings, summary, context.prints_unit_prices, amounts)
+
+
+def list_amounts(tokens: list[Token]) -> list[Decimal]:
+    return [token.amount.value for token in tokens if token.amount and not token.amount.is_negative]
 
 
 def price_only_listing(listings: list[Listing], summary: Summary) -> list[Listing]:

@@ -1,6 +1,7 @@
 """Uses arithmetic to tell items from advertisements, and unit prices from line totals."""
 
-from collections.abc import Callable, Iterator
+from collections import Counter
+from collections.abc import Callable, Iterator, Sequence
 from decimal import ROUND_HALF_UP, Decimal
 from itertools import product
 from operator import itemgetter
@@ -43,8 +44,12 @@ class PriceReading(NamedTuple):
 
 
 def reconcile_items(
-    listings: list[Listing], summary: Summary, prints_unit_prices: bool
+    listings: list[Listing],
+    summary: Summary,
+    prints_unit_prices: bool,
+    printed_amounts: Sequence[Decimal] = (),
 ) -> Reconciliation:
+    """`printed_amounts` holds every amount above the summary, whether or not a listing has it."""
     meanings = (True,) if prints_unit_prices else (True, False)
     readings = [PriceReading(*options) for options in product(PRICE_SELECTORS, meanings)]
     likely_listings = select_likely_listings(listings)
@@ -57,12 +62,48 @@ def reconcile_items(
             if not selection or not all(listing.prices for listing in selection):
                 continue
             line_totals = [reading.compute_line_total(listing) for listing in selection]
-            if matches_summary(sum(line_totals, ZERO), summary):
-                return Reconciliation(tuple(map(create_item, selection, line_totals)), True)
-    certain_totals = [
-        find_certain_line_total(listing, prints_unit_prices) for listing in likely_listings
-    ]
-    return Reconciliation(tuple(map(create_item, likely_listings, certain_totals)), False)
+            if not matches_summary(sum(line_totals, ZERO), summary):
+                continue
+            unused_amounts = list_unused_amounts(printed_amounts, listings, selection, reading)
+            alternative = reading._replace(is_unit_price=prints_unit_prices)
+            if has_missing_line(
+                map(alternative.compute_line_total, selection), unused_amounts, summary
+            ):
+                return keep_certain_prices(likely_listings, prints_unit_prices)
+            return Reconciliation(tuple(map(create_item, selection, line_totals)), True)
+    return keep_certain_prices(likely_listings, prints_unit_prices)
+
+
+def keep_certain_prices(listings: list[Listing], prints_unit_prices: bool) -> Reconciliation:
+    line_totals = [find_certain_line_total(listing, prints_unit_prices) for listing in listings]
+    return Reconciliation(tuple(map(create_item, listings, line_totals)), False)
+
+
+def list_unused_amounts(
+    printed_amounts: Sequence[Decimal],
+    listings: list[Listing],
+    selection: list[Listing],
+    reading: PriceReading,
+) -> list[Decimal]:
+    """Return `printed_amounts` without the prices of `selection` and of its responsive copies."""
+    titles = {listing.title for listing in selection}
+    amount_counts = Counter(printed_amounts)
+    for listing in listings:
+        if listing.prices and listing.title in titles:
+            prices = {reading.select_price(listing.prices)}
+            amount_counts.subtract(prices if listing.unit_price is None else listing.prices)
+    return list(amount_counts.elements())
+
+
+def has_missing_line(
+    line_totals: Iterator[Decimal], unused_amounts: list[Decimal], summary: Summary
+) -> bool:
+    """Return whether one or all of `unused_amounts` are exactly what `line_totals` lack."""
+    line_sum = sum(line_totals, ZERO)
+    return not matches_exactly(line_sum, summary) and any(
+        matches_exactly(line_sum + amount, summary)
+        for amount in {*unused_amounts, sum(unused_amounts, ZERO)}
+    )
 
 
 def matches_exactly(line_sum: Decimal, summary: Summary) -> bool:

@@ -7,7 +7,7 @@ from decimal import Decimal
 from itertools import product
 
 from flipcrate.parsing.amounts import AMOUNT, ZERO, read_amount
-from flipcrate.parsing.receipt.summary_rows import Charge, Row, list_rows
+from flipcrate.parsing.receipt.summary_rows import PRODUCT_SUFFIX, Charge, Row, list_rows
 from flipcrate.parsing.receipt.tokens import Token, TokenType
 from flipcrate.parsing.text import compile_pattern
 
@@ -108,7 +108,8 @@ def starts_table(row: Row, tokens: Sequence[Token]) -> bool:
     # Outside a table, "Nintendo Gift Card" is a product, and "Free delivery" a remark below one.
     is_label = label.type is TokenType.NOTE and label.line.shared_depth <= amount.line.shared_depth
     is_certain = row.charge in (Charge.SUBTOTAL, *TOTAL_CHARGES) or row.amount.is_negative
-    return row.charge is not Charge.UNKNOWN and (is_certain or is_label)
+    is_likely = is_label and not PRODUCT_SUFFIX.search(label.text)
+    return row.charge is not Charge.UNKNOWN and (is_certain or is_likely)
 
 
 def continues_table(table: list[Row], row: Row, tokens: Sequence[Token]) -> bool:

@@ -64,6 +64,8 @@ CHARGE_LABELS = {
     Charge.FEE: r"\b(?:fees?|surcharge|tip)\b",
 }
 CHARGE_PATTERNS = {charge: compile_pattern(label) for charge, label in CHARGE_LABELS.items()}
+# Tells "Total 90" and "Promo Card" from the charges "Total" and "Promo".
+PRODUCT_SUFFIX = compile_pattern(r" (?:\d{1,4}|cards?)$")
 PARENTHESES = compile_pattern(r"\((?!exc)[^()]*\)")
 
 

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
-from itertools import islice
+from itertools import dropwhile, islice
 
 from flipcrate.parsing.addresses import ADDRESS_LINE
 from flipcrate.parsing.amounts import AMOUNT, Amount, read_amount
@@ -44,6 +44,8 @@ QUANTITY_LABEL = r"""
     (?<!total )(?:qty|quantit\w{1,3}|units(?=:))\.?
     (?: (?:ordered|purchased|shipped|delivered|cancell?ed|returned|refunded))?
 """
+COUNT_UNIT = r" ?(?:pcs?|pieces?|units?|ea|each)\b\.?"
+UNIT_COUNT = compile_pattern(rf"(\d{{1,3}}){COUNT_UNIT}")
 FIELD_LABELS = {
     TokenType.VARIANT: r"(?:shoe |product |item )?(?:size|colou?r|width|variant|variation|flavor)",
     TokenType.SKU: r"""
@@ -61,13 +63,23 @@ COLUMN_HEADING = compile_pattern(rf"""
     {LONE_LABEL.pattern}|(?:\w+ )?(?:price|total|subtotal|amount|cost|description|status|each|name)
     |items?|products?
 """)
+# The "XL" of "Size XL Tall", but not the "Up" of "Size Up Hoodie".
+SHORT_VALUE = r"(?:x*[sml]|one)\b|\w{1,3}\b(?! [a-z]{4,} ?$)"
 # Inside a line, a label needs punctuation: "King Size Sheets" has no field.
 FIELD = compile_pattern(rf"""
     (?-i:(?<![a-z]))(?:{ANY_FIELD_LABEL})
-    (?: ?[:=] ?|(?<=[#.]) ?|(?:(?<=^size)|(?<=^sku)|(?<=^style)) (?=\S*\d|\w{{1,3}}\b))
+    (?: ?[:=] ?|(?<=[#.]) ?|(?:(?<=^size)|(?<=^sku)|(?<=^style)) (?=\S*\d|{SHORT_VALUE}))
+""")
+# After a word, these labels continue a title, as in "Special Edition: Tin". A color does not if
+# another field follows, nor a model or style whose value is a code.
+TITLE_WORD_LABEL = compile_pattern(r"""
+    (?<=[\w'®™:] )(?:(?:edition|format|platform|brand|material|fit|flavor|variant):
+    |colou?r:(?!.*:)|(?:model|style):(?! ?(?=\S*\d)\S{5}))
 """)
 QUANTITY = compile_pattern(rf"""
-    \(?\b(?:{QUANTITY_LABEL}) ?[:=-]? ?[(x]?(\d{{1,4}})(?:\.0+)?(?![.,]?\d)\)?
+    \(?\b(?:{QUANTITY_LABEL}) ?[:=-]? ?[(x]?(\d{{1,4}})(?:\.0+)?(?![.,]?\d)
+    (?:(?! each){COUNT_UNIT})?\)?
+    |^(\d\d?){COUNT_UNIT}(?=$| [$£€])|(?<![\w.,$£€])(\d{{1,3}}){COUNT_UNIT} (?=(?:[x×@]|at) ?[$£€])
     |× ?(\d{{1,4}})(?: of \d+)?(?=$| ?[=$£€(]| -)
     |(?:^|(?<=\D )|\((?=x ?\d+\)))(?-i:x) ?(\d{{1,3}})\)?$
     |^x (\d{{1,3}})$|^(\d{{1,3}}) ?(?-i:[x×])$
@@ -92,10 +104,23 @@ Piece = tuple[TokenType, str, Amount | None]
 def split_tokens(lines: Sequence[Line]) -> list[Token]:
     tokens = (
         Token(token_type, text, line, line_index, amount)
-        for line_index, line in join_lone_labels(lines)
+        for line_index, line in join_lone_labels(remove_column_units(lines))
         for token_type, text, amount in split_line(line)
     )
     return list(islice(tokens, MAX_TOKEN_COUNT))
+
+
+def remove_column_units(lines: Sequence[Line]) -> list[Line]:
+    """Reduce a table cell such as "2 pcs" to its number, before or after the title's cell."""
+    plain_lines = list(lines)
+    for index, line in enumerate(lines):
+        if not (match := UNIT_COUNT.fullmatch(line.text)):
+            continue
+        next_lines = lines[index + 1 : index + 2]
+        precedes_title = any(cell.is_next_cell and can_be_title(cell.text) for cell in next_lines)
+        if line.is_next_cell or precedes_title:
+            plain_lines[index] = replace(line, text=match[1])
+    return plain_lines
 
 
 def join_lone_labels(lines: Sequence[Line]) -> Iterator[tuple[int, Line]]:
@@ -172,12 +197,17 @@ def is_separate_amount(text: str, match: re.Match[str]) -> bool:
 
 def split_fields(text: str) -> Iterator[Piece]:
     matches = list(FIELD.finditer(text)) if FIELD_HINT.search(text) else []
+    matches = list(dropwhile(continues_title, matches))
     starts = [*(match.start() for match in matches), len(text)]
     if leading_text := TITLE_AFFIX.sub("", text[: starts[0]]).strip(SEPARATORS):
         yield classify_text(leading_text), leading_text, None
     for match, end in zip(matches, starts[1:], strict=True):
         if value := text[match.end() : end].strip(SEPARATORS + "#()"):
             yield TokenType[str(match.lastgroup)], value, None
+
+
+def continues_title(field_match: re.Match[str]) -> bool:
+    return bool(TITLE_WORD_LABEL.match(field_match.string, field_match.start()))
 
 
 def classify_text(text: str) -> TokenType:

@@ -29,7 +29,7 @@ TEMPLATE_WORDS = split_word_list("""
     standard states status stock store sub subtotal summary tax taxes the this time to today
     tomorrow total totals track tracking transit type unit united ups us usa usd usps vat via view
     visit voided was way will with within write you your
-    color colour size style model
+    color colour size style model pcs units
     mon monday tue tuesday wed wednesday thu thursday fri friday sat saturday sun sunday
     jan january feb february mar march apr april may jun june jul july aug august sep sept
     september oct october nov november dec december st nd rd th
