@@ -45,7 +45,8 @@ SECONDARY_LABEL = compile_pattern(rf"""
 """)
 # A reference without digits, unlike a status such as "CONFIRMED".
 LETTER_CODE = compile_pattern(rf"""
-    \border(?: ?{NUMBER_WORD})?(?:: ?|(?<=#) ?)(?P<number>(?-i:[A-Z]{{8,12}}))\b
+    \border(?: ?{NUMBER_WORD})?(?:: ?|(?<=#) ?| (?:with (?:the )?)?reference\s)
+    (?P<number>(?-i:[A-Z]{{8,12}}))\b
     (?<!ed)(?<!ing)(?<!ion)(?<!complete)
 """)
 HASH_NUMBER = compile_pattern(rf"\# ?(?!\d\d(?![\w-])){NUMBER}")
@@ -116,8 +117,9 @@ def create_mentions(matches: list[re.Match[str]], layout: Layout) -> list[OrderM
 
 def keep_similar_numbers(mentions: list[OrderMention], subject: str) -> list[OrderMention]:
     """One store's order numbers are equally long. Another length is another kind of reference."""
-    primary = next(
-        (mention for mention in mentions if mention.order_number in subject), mentions[0]
+    primary = max(
+        mentions,
+        key=lambda mention: (len(mention.order_number) > 2, mention.order_number in subject),
     )
     return [
         mention for mention in mentions if len(mention.order_number) == len(primary.order_number)

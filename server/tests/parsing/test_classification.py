@@ -191,3 +191,13 @@ def test_cart_reminder_or_review_request_under_vague_subject_is_unknown(rows):
 )
 def test_body_decides_whether_an_update_is_a_confirmation(subject, rows, expected_kind):
     assert parse_rows(rows, subject=subject).kind == expected_kind
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_kind"),
+    [("Canceled", "cancel"), ("Refunded", "refund"), ("Canceled Reversal", "unknown")],
+)
+def test_order_status_on_the_line_after_its_label(status, expected_kind):
+    email = parse_rows(f"Order ID: 57\nOrder status:<br>{status}", subject="Order update")
+
+    assert email.kind == expected_kind

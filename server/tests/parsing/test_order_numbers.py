@@ -63,8 +63,9 @@ def test_shared_total_is_divided_only_where_certain(summary, expected_totals):
     assert [order.total for order in orders] == expected_totals
 
 
-def test_order_reference_without_digits():
-    assert parse_rows("Order: KQZWTMBRA").orders[0].order_number == "KQZWTMBRA"
+@pytest.mark.parametrize("label", ["Order:", "Your order with the reference"])
+def test_order_reference_without_digits(label):
+    assert parse_rows(f"{label} KQZWTMBRA").orders[0].order_number == "KQZWTMBRA"
 
 
 @pytest.mark.parametrize("rows", ["Order: CONFIRMED", "Save with order code SPRING20"])

@@ -128,3 +128,24 @@ def test_waived_shipping_is_zero():
     order = parse_summary("Shipping | $6.95 FREE\nTotal | $100.00")
 
     assert (order.shipping, order.needs_review) == (0, False)
+
+
+@pytest.mark.parametrize("label", ["Refund:", "Order partially refunded."])
+def test_refund_that_reprints_the_order_names_no_lines(label):
+    rows = f"Desk Lamp | 2 | $40.00\nSubtotal | $40.00\n{label} | -$15.00\nTotal | $25.00"
+
+    order = parse_order(rows, subject="Your order was partially refunded")
+
+    assert (order.items, order.refund_amount) == ((), 15)
+
+
+def test_total_of_a_credit_memo_is_its_refund():
+    assert parse_order("Grand total | $21.60", subject="Credit memo").refund_amount == Decimal(
+        "21.60"
+    )
+
+
+def test_gift_card_that_pays_for_everything_needs_no_subtotal():
+    order = parse_order("Desk Lamp | Qty: 2 | $20.00\nGift card | $40.00\nTotal | $0.00")
+
+    assert (order.total, order.needs_review) == (40, False)

@@ -16,19 +16,21 @@ from flipcrate.parsing.kinds.subjects import (
     UPDATE_SUBJECT,
 )
 from flipcrate.parsing.kinds.topics import CONDITION, QUESTION, Topic, match_topic
-from flipcrate.parsing.receipt.sections import CANCELED_STATUS
+from flipcrate.parsing.receipt.sections import CANCELED_STATUS, ITEMS
 from flipcrate.parsing.shipping.shipments import LABELLED_NUMBERS
 from flipcrate.parsing.text import compile_pattern
 
 OPENING_LINE_COUNT = 30
 ORDER_TOPICS = (Topic.ORDERED, Topic.CANCELED, Topic.REFUNDED)
 SENTENCE_BREAK = re.compile(r"(?<=[.!?]) (?=\D)")
+ORDER_STATUS_BREAK = compile_pattern(r"(?:(?<=following status:)|(?<=order status:))\n")
 
 PARTIAL_WORDING = compile_pattern(r"\b(?:part|partial\w*|some|items?|products?)\b")
-PARTIAL_BODY_WORDING = compile_pattern(r"""
+NAMED_ITEMS = rf"(?:following {ITEMS}|{ITEMS} (?:listed )?below|(?<=ed )an item)"
+PARTIAL_BODY_WORDING = compile_pattern(rf"""
     \b(?:(?:rest|remainder) of (?:your|the) order
-    |(?:remaining|other) items (?:\w+ ){0,3}(?:will|are)
-    |following (?:item|product)s?|(?:item|product)s? (?:listed )?below)\b
+    |(?:remaining|other) items (?:\w+ ){{0,3}}(?:will|are)
+    |cancel\w* (?:the )?{NAMED_ITEMS}|{NAMED_ITEMS} (?:\S+ ){{0,8}}cancell?ed)\b
 """)
 CHANGE_WORDING = compile_pattern(r"""
     \b(?:delay\w*|back-?order\w*|release date|on hold|out of stock|unavailable|declined|problem
@@ -131,8 +133,9 @@ def find_parcel_announcement(layout: Layout) -> Announcement | None:
 
 
 def list_opening_sentences(layout: Layout) -> list[str]:
-    opening_lines = layout.lines[:OPENING_LINE_COUNT]
-    texts = [line.text for line in opening_lines if not CANCELED_STATUS.fullmatch(line.text)]
+    opening_text = "\n".join(line.text for line in layout.lines[:OPENING_LINE_COUNT])
+    texts = ORDER_STATUS_BREAK.sub(" ", opening_text).splitlines()
+    texts = [text for text in texts if not CANCELED_STATUS.fullmatch(text)]
     steps = {text for text in texts if PROGRESS_BAR_LINE.fullmatch(text)}
     # One step alone is a headline. Several are a progress bar, which names every future state.
     if len(PROGRESS_STEP.findall(" ".join(steps))) > 1:

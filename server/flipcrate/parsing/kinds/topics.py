@@ -45,7 +45,7 @@ TOPIC_PHRASES = {
         |received your (?:cancell?ation|request to cancel)
     """,
     Topic.CANCELED: rf"""
-        cancell?ed\b|(?:had|have|has|needed) to cancel|order (?:\S+ ){{0,3}}voided
+        cancell?ed\b(?! reversal)|(?:had|have|has|needed) to cancel|order (?:\S+ ){{0,3}}voided
         |(?:^|order (?:\S*\d\S* (?:- )?)?)cancell?ation\b(?! polic)
         |cancell?ation (?:notice|notification|confirm|of\b|request)
         |{UNABLE} (?:fulfill?|complete|process) (?:(?!payment)\w+ ){{0,3}}order

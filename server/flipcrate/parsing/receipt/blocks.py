@@ -5,9 +5,9 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace
 from itertools import pairwise, zip_longest
 
-from flipcrate.parsing.receipt.sections import CANCELED_STATUS, Section, get_next_section
+from flipcrate.parsing.receipt.sections import CANCELED_STATUS, ITEMS, Section, get_next_section
 from flipcrate.parsing.receipt.summary_rows import Charge, classify_label
-from flipcrate.parsing.receipt.tokens import Token, TokenType
+from flipcrate.parsing.receipt.tokens import COLUMN_HEADING, Token, TokenType
 from flipcrate.parsing.receipt.wording import can_be_itemized_title
 from flipcrate.parsing.text import compile_pattern
 
@@ -17,6 +17,8 @@ MAX_DEPTH_DIFFERENCE = 4
 TEXT_TYPES = (TokenType.NAME, TokenType.NOTE)
 # An item's own "Total" or "Refunded" is its price. Its shipping or discount is not.
 PRICE_CHARGES = (Charge.UNKNOWN, Charge.SUBTOTAL, Charge.TOTAL, Charge.REFUND)
+ITEM_COLUMN = compile_pattern(ITEMS)
+OTHER_COLUMN = compile_pattern(rf"{COLUMN_HEADING.pattern}|ordered|shipped")
 BARE_SKU = compile_pattern(r"[a-z]{2,4}-?\d{5,}")
 OTHER_PRICE_LABEL = compile_pattern(r"""
     (?:was|reg\.?|regular(?:ly)?|list|msrp|rrp|orig\.?|original(?:ly)?|retail|typical
@@ -67,7 +69,7 @@ def split_runs(
     run: list[Token] = []
     note_count = 0
     for index, token in enumerate(tokens):
-        heading = get_next_section(section, token.text) if token.type in TEXT_TYPES else None
+        heading = find_heading(section, tokens, index) if token.type in TEXT_TYPES else None
         note_count = note_count + 1 if token.type is TokenType.NOTE else 0
         if index not in summary_indexes and is_itemized_title(tokens, index):
             run.append(replace(token, type=TokenType.NAME))
@@ -80,6 +82,15 @@ def split_runs(
         else:
             run.append(token)
     yield section, run
+
+
+def find_heading(section: Section, tokens: Sequence[Token], index: int) -> Section | None:
+    """A heading can also be the two cells of a header row, as in "Product | Canceled"."""
+    token, previous_token = tokens[index], tokens[max(index - 1, 0)]
+    ends_row = not any(cell.line.is_next_cell for cell in tokens[index + 1 : index + 2])
+    if token.line.is_next_cell and ends_row and ITEM_COLUMN.fullmatch(previous_token.text):
+        return get_next_section(section, f"{previous_token.text} {token.text}")
+    return get_next_section(section, token.text)
 
 
 def is_itemized_title(tokens: Sequence[Token], index: int) -> bool:
@@ -194,11 +205,19 @@ def continues_block(previous: Block, block: Block) -> bool:
     return is_in_same_container and not previous.list_detail_types() & block.list_detail_types()
 
 
+def is_canceled_status(run: list[Token], index: int) -> bool:
+    """The "Canceled" of "Ordered | Canceled" heads a column and marks no item."""
+    token = run[index]
+    if token.type is not TokenType.NOTE or not CANCELED_STATUS.fullmatch(token.text):
+        return False
+    return not (index and token.line.is_next_cell and OTHER_COLUMN.fullmatch(run[index - 1].text))
+
+
 def mark_canceled_blocks(blocks: list[Block], run: list[Token]) -> None:
     """Apply each "Canceled" status to the item before or after it, whichever it is nested with."""
     detail_line_indexes = [block.details[0].line_index for block in blocks]
-    for token, next_token in zip_longest(run, run[1:]):
-        if token.type is not TokenType.NOTE or not CANCELED_STATUS.fullmatch(token.text):
+    for index, (token, next_token) in enumerate(zip_longest(run, run[1:])):
+        if not is_canceled_status(run, index):
             continue
         next_index = bisect(detail_line_indexes, token.line_index)
         has_next_block = next_index < len(blocks)

@@ -14,6 +14,7 @@ from flipcrate.parsing.receipt.tokens import (
     UNIT_COUNT,
     Token,
     TokenType,
+    can_be_pack_size,
 )
 from flipcrate.parsing.receipt.wording import MAX_TITLE_LENGTH, is_variant
 from flipcrate.parsing.text import compile_pattern
@@ -44,6 +45,8 @@ class Listing:
     section: Section = Section.MAIN
     has_properties: bool = False
     has_image: bool = False
+    # True if `quantity` comes from a line such as "50 pcs", which can also describe one pack.
+    can_be_pack: bool = False
     line_index: int = 0
 
     @property
@@ -72,6 +75,10 @@ def read_listing(block: Block) -> Listing:
         section=block.section,
         has_properties=bool(block.list_detail_types() & property_types),
         has_image=block.head[title_index].line.matches_image,
+        can_be_pack=any(
+            can_be_pack_size(token.line) and int(token.text) == quantity
+            for token in block.list_details(TokenType.QUANTITY)
+        ),
         line_index=block.head[title_index].line_index,
     )
 

@@ -3,10 +3,11 @@
 from bisect import bisect_right
 from dataclasses import dataclass, replace
 from decimal import Decimal
+from itertools import pairwise
 
 from flipcrate.parsing.body.layout import Layout
 from flipcrate.parsing.order_numbers import OrderMention, normalize_order_number
-from flipcrate.parsing.receipt.blocks import list_blocks
+from flipcrate.parsing.receipt.blocks import OTHER_PRICE_LABEL, list_blocks
 from flipcrate.parsing.receipt.listings import Listing, read_listing
 from flipcrate.parsing.receipt.reconciliation import (
     Reconciliation,
@@ -20,9 +21,11 @@ from flipcrate.parsing.receipt.summaries import Summary, read_summary
 from flipcrate.parsing.receipt.tokens import Token, split_tokens
 from flipcrate.parsing.results import EmailKind, ParsedOrder
 from flipcrate.parsing.schema_org import MarkupOrder
+from flipcrate.parsing.text import compile_pattern
 
 # A subject truncates a long title.
 SUBJECT_TITLE_LENGTH = 15
+CREDIT_NOTE = compile_pattern(r"\bcredit (?:memo|note|slip)\b")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -125,6 +128,8 @@ def read_order(order_number: str, tokens: list[Token], context: OrderContext) ->
     listings, canceled_listings = split_listings(read_listings(tokens, summary), context.kind)
     if context.kind is EmailKind.ORDER:
         listings = price_only_listing(listings, summary)
+    elif context.kind is EmailKind.REFUND and restates_order(summary):
+        listings = [listing for listing in listings if listing.section is Section.CANCELED]
     reconciliation = reconcile_listings(listings, tokens, summary, context)
     # The markup of later emails repeats the whole order, whichever lines they ship or cancel.
     if markup and markup.listings and context.kind is EmailKind.ORDER:
@@ -150,7 +155,7 @@ def read_order(order_number: str, tokens: list[Token], context: OrderContext) ->
         shipping=summary.shipping,
         discount=summary.discount,
         gift_card=summary.gift_card,
-        refund_amount=summary.refund if context.kind is EmailKind.REFUND else None,
+        refund_amount=get_refund_amount(summary, context),
         needs_review=needs_review_by_kind.get(context.kind, False),
     )
 
@@ -174,7 +179,27 @@ def reconcile_listings(
 
 
 def list_amounts(tokens: list[Token]) -> list[Decimal]:
-    return [token.amount.value for token in tokens if token.amount and not token.amount.is_negative]
+    """Return the amounts that could be a line's price, unlike list prices and savings."""
+    return [
+        token.amount.value
+        for label, token in pairwise(tokens)
+        if token.amount
+        and not token.amount.is_negative
+        and not OTHER_PRICE_LABEL.fullmatch(label.text)
+    ]
+
+
+def restates_order(summary: Summary) -> bool:
+    """A total that the refund reduces belongs to all the order's lines, refunded or not."""
+    if not summary.refund or summary.total is None:
+        return False
+    return summary.explains_total(summary.total + summary.refund)
+
+
+def get_refund_amount(summary: Summary, context: OrderContext) -> Decimal | None:
+    if context.kind is not EmailKind.REFUND:
+        return None
+    return summary.refund or (summary.total if CREDIT_NOTE.search(context.subject) else None)
 
 
 def price_only_listing(listings: list[Listing], summary: Summary) -> list[Listing]:

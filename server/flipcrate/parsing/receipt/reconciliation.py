@@ -36,6 +36,11 @@ class PriceReading(NamedTuple):
     select_price: PriceSelector
     is_unit_price: bool
 
+    def can_price(self, listing: Listing) -> bool:
+        """A line total adds up with any quantity, so it cannot confirm an uncertain one."""
+        proves_quantity = self.is_unit_price or listing.unit_price is not None
+        return bool(listing.prices) and (proves_quantity or not listing.can_be_pack)
+
     def compute_line_total(self, listing: Listing) -> Decimal:
         quantity = listing.quantity or 1
         if listing.unit_price is not None:
@@ -59,7 +64,7 @@ def reconcile_items(
     )
     for matches_summary, selections in searches:
         for selection, reading in product(selections, readings):
-            if not selection or not all(listing.prices for listing in selection):
+            if not selection or not all(map(reading.can_price, selection)):
                 continue
             line_totals = [reading.compute_line_total(listing) for listing in selection]
             if not matches_summary(sum(line_totals, ZERO), summary):

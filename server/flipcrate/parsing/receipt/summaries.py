@@ -108,7 +108,10 @@ def starts_table(row: Row, tokens: Sequence[Token]) -> bool:
     # Outside a table, "Nintendo Gift Card" is a product, and "Free delivery" a remark below one.
     is_label = label.type is TokenType.NOTE and label.line.shared_depth <= amount.line.shared_depth
     is_certain = row.charge in (Charge.SUBTOTAL, *TOTAL_CHARGES) or row.amount.is_negative
-    is_likely = is_label and not PRODUCT_SUFFIX.search(label.text)
+    # A "Gift card" that starts the table may be the last item, unless it leaves nothing to pay.
+    next_row = tokens[row.amount_index + 1 : row.amount_index + 3]
+    leaves_zero = any(token.amount and not token.amount.value for token in next_row)
+    is_likely = is_label and (leaves_zero or not PRODUCT_SUFFIX.search(label.text))
     return row.charge is not Charge.UNKNOWN and (is_certain or is_likely)
 
 

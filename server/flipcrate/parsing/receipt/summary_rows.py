@@ -38,6 +38,7 @@ CHARGE_LABELS = {
     """,
     Charge.REFUND: r"""
         ^(?:(?:total|estimated|amount|your) )*refund(?:ed)?(?: total| amount| issued)?(?:$| to\b)
+        |^order \w+ refunded$
     """,
     Charge.GIFT_CARD: r"gift ?(?:card|certificate)|shop card|(?:store|merchandise|account) credit",
     Charge.SUBTOTAL: r"""

@@ -40,6 +40,8 @@ class Token:
 
 
 MAX_TOKEN_COUNT = 3000
+# From this count up, "50 pcs" is as likely to be the size of a pack as a quantity.
+MIN_PACK_SIZE = 10
 QUANTITY_LABEL = r"""
     (?<!total )(?:qty|quantit\w{1,3}|units(?=:))\.?
     (?: (?:ordered|purchased|shipped|delivered|cancell?ed|returned|refunded))?
@@ -116,11 +118,19 @@ def remove_column_units(lines: Sequence[Line]) -> list[Line]:
     for index, line in enumerate(lines):
         if not (match := UNIT_COUNT.fullmatch(line.text)):
             continue
+        adjacent_texts = [cell.text for cell in lines[max(index - 1, 0) : index + 2]]
+        if can_be_pack_size(line) and any(map(SMALL_NUMBER.fullmatch, adjacent_texts)):
+            continue
         next_lines = lines[index + 1 : index + 2]
         precedes_title = any(cell.is_next_cell and can_be_title(cell.text) for cell in next_lines)
         if line.is_next_cell or precedes_title:
             plain_lines[index] = replace(line, text=match[1])
     return plain_lines
+
+
+def can_be_pack_size(line: Line) -> bool:
+    match = UNIT_COUNT.fullmatch(line.text)
+    return bool(match and int(match[1]) >= MIN_PACK_SIZE)
 
 
 def join_lone_labels(lines: Sequence[Line]) -> Iterator[tuple[int, Line]]:
