@@ -54,17 +54,19 @@ export async function findLatestPlatform(database) {
 
 /** Returns the number of sales by Sales Board filter. */
 export async function countSales(database) {
-    const [{ all, toPack, packed, needsCost }] = await database.execute(
-        `SELECT total(rowCount) AS "all", total(rowCount) FILTER (WHERE needsCost) AS needsCost,
+    const [{ all, toPack, packed, refunded, needsCost }] =
+        await database.execute(
+            `SELECT total(rowCount) AS "all", total(rowCount) FILTER (WHERE needsCost) AS needsCost,
             (SELECT count(*) FROM sales WHERE shipState = 'to_pack') AS toPack,
-            (SELECT count(*) FROM sales WHERE shipState = 'packed') AS packed
+            (SELECT count(*) FROM sales WHERE shipState = 'packed') AS packed,
+            (SELECT count(*) FROM sales WHERE shipState = 'refunded') AS refunded
         FROM ledgerDays WHERE kind = 'sale'`,
-    );
+        );
     return {
         all,
         to_pack: toPack,
         packed,
-        shipped: all - toPack - packed,
+        shipped: all - toPack - packed - refunded,
         needsCost,
     };
 }

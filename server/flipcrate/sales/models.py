@@ -10,6 +10,8 @@ class ShipState(models.TextChoices):
     TO_PACK = "to_pack"
     PACKED = "packed"
     SHIPPED = "shipped"
+    # Refunded in full before shipping, so there is nothing to pack.
+    REFUNDED = "refunded"
 
 
 class Sale(SyncedModel):

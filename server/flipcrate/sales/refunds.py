@@ -8,7 +8,7 @@ from django.db.models import Sum
 from flipcrate.api.errors import RequestError
 from flipcrate.inventory.models import InventoryItem
 from flipcrate.inventory.stock import validate_stock
-from flipcrate.sales.models import Refund, Restock, Sale, SaleAllocation
+from flipcrate.sales.models import Refund, Restock, Sale, SaleAllocation, ShipState
 from flipcrate.teams.models import Team
 
 
@@ -17,6 +17,7 @@ def create_refund(*, team: Team, refund_id: UUID, fields: dict[str, Any]) -> Non
     refund = team.refunds.create(id=refund_id, **fields)
     replace_restocks(refund=refund, restocks=restocks)
     validate_refunds(refund.sale)
+    update_refunded_state(refund.sale)
 
 
 def update_refund(*, refund: Refund, fields: dict[str, Any]) -> None:
@@ -26,11 +27,22 @@ def update_refund(*, refund: Refund, fields: dict[str, Any]) -> None:
         replace_restocks(refund=refund, restocks=fields.pop("restocks"))
     refund.update_fields(**fields)
     validate_refunds(refund.sale)
+    update_refunded_state(refund.sale)
 
 
 def delete_refund(*, refund: Refund) -> None:
     replace_restocks(refund=refund, restocks=[])
     refund.delete()
+    update_refunded_state(refund.sale)
+
+
+def update_refunded_state(sale: Sale) -> None:
+    """Take an unshipped `sale` off the to-ship list while it is refunded in full."""
+    is_fully_refunded = 0 < sale.price == sum(refund.amount for refund in sale.refunds.all())
+    if is_fully_refunded and sale.ship_state != ShipState.SHIPPED:
+        sale.update_fields(ship_state=ShipState.REFUNDED)
+    elif sale.ship_state == ShipState.REFUNDED:
+        sale.update_fields(ship_state=ShipState.TO_PACK)
 
 
 def replace_restocks(*, refund: Refund, restocks: list[dict[str, Any]]) -> None:

@@ -9,7 +9,7 @@ from flipcrate.api.errors import RequestError
 from flipcrate.inventory.models import InventoryItem
 from flipcrate.inventory.stock import sum_quantities, validate_stock
 from flipcrate.sales.models import Sale, SaleAllocation, ShipState
-from flipcrate.sales.refunds import validate_refunds
+from flipcrate.sales.refunds import update_refunded_state, validate_refunds
 from flipcrate.teams.models import Team
 
 # A sale's JSON repeats these fields of its lot, because packers receive no lots.
@@ -31,6 +31,7 @@ def update_sale(*, sale: Sale, fields: dict[str, Any]) -> None:
     sale.update_fields(**fields)
     validate_refunds(sale)
     validate_allocations(sale)
+    update_refunded_state(sale)
     update_shipped_at(sale)
 
 

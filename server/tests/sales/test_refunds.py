@@ -81,3 +81,27 @@ def test_deleting_a_sale_deletes_its_refunds(owner, sale):
     push_mutation(owner, "sales", "delete", sale.id)
 
     assert pull_changes(owner, cursor)["deletions"]["refunds"] == [refund["id"]]
+
+
+@pytest.mark.parametrize(
+    ("ship_state", "amount", "expected_state"),
+    [
+        ("packed", "30.00", "refunded"),
+        ("packed", "29.99", "packed"),
+        ("shipped", "30.00", "shipped"),
+    ],
+)
+def test_only_a_full_refund_stops_an_unshipped_sale(owner, ship_state, amount, expected_state):
+    sale = SaleFactory(team=owner.team, ship_state=ship_state)
+
+    push_refund(owner, sale, amount=amount)
+
+    assert owner.team.sales.get().ship_state == expected_state
+
+
+def test_deleting_a_full_refund_returns_the_sale_to_packers(owner, sale):
+    refund = push_refund(owner, sale)["row"]
+
+    push_mutation(owner, "refunds", "delete", refund["id"])
+
+    assert owner.team.sales.get().ship_state == "to_pack"

@@ -8,6 +8,7 @@ import PostalAddress from "../../Components/privacy/PostalAddress";
 import RowGroup from "../../Components/RowGroup";
 import { useLocalQuery } from "../../Database/hooks";
 import { findSaleLabel } from "../../Database/labels";
+import { isAwaitingShipment } from "../../Domain/shipStates";
 import { formatDestination, formatLabelSummary } from "../../Domain/labels";
 import { openRoute } from "../../Routes/navigation";
 import { useCapabilitiesStore } from "../../stores/capabilitiesStore";
@@ -73,7 +74,7 @@ const SaleLabelCard = ({ sale }) => {
     }
     return (
         label === null &&
-        sale.shipState !== "shipped" && <NewLabelRows sale={sale} />
+        isAwaitingShipment(sale) && <NewLabelRows sale={sale} />
     );
 };
 

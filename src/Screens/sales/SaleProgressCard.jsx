@@ -13,20 +13,18 @@ import Touchable from "../../Components/Touchable";
 import { spacing } from "../../Config/tokens";
 import { useLocalMutation } from "../../Database/hooks";
 import { setShipState } from "../../Database/sales";
-import { SHIP_STATES } from "../../Domain/shipStates";
+import { SHIP_STEPS } from "../../Domain/shipStates";
 import SoldItemRow from "./SoldItemRow";
 
 const ICONS = { to_pack: ClipboardList, packed: Package, shipped: Truck };
 
-const STEPS = Object.entries(SHIP_STATES).map(([value, { label }]) => ({
+const STEPS = Object.entries(SHIP_STEPS).map(([value, { label }]) => ({
     value,
     label,
     icon: ICONS[value],
 }));
 
-/** The sold item and how far it is toward the buyer. */
-const SaleProgressCard = ({ sale }) => {
-    const navigation = useNavigation();
+const ShippingSteps = ({ sale }) => {
     const stateSheet = useSheet();
     const stateChange = useLocalMutation(setShipState);
     const currentIndex = STEPS.findIndex(
@@ -38,16 +36,7 @@ const SaleProgressCard = ({ sale }) => {
         stateChange.mutate({ id: sale.id, shipState });
 
     return (
-        <Card>
-            <SoldItemRow
-                isMultiline
-                sale={sale}
-                onPress={() =>
-                    navigation.navigate("ProductDetail", {
-                        inventoryItemId: sale.inventoryItemId,
-                    })
-                }
-            />
+        <>
             <Divider />
             <Touchable
                 aria-label={`Shipping status: ${STEPS[currentIndex].label}`}
@@ -71,6 +60,25 @@ const SaleProgressCard = ({ sale }) => {
                 value={sale.shipState}
                 onChange={changeState}
             />
+        </>
+    );
+};
+
+/** The sold item and how far it is toward the buyer. */
+const SaleProgressCard = ({ sale }) => {
+    const navigation = useNavigation();
+    return (
+        <Card>
+            <SoldItemRow
+                isMultiline
+                sale={sale}
+                onPress={() =>
+                    navigation.navigate("ProductDetail", {
+                        inventoryItemId: sale.inventoryItemId,
+                    })
+                }
+            />
+            {sale.shipState in SHIP_STEPS && <ShippingSteps sale={sale} />}
         </Card>
     );
 };
