@@ -1,5 +1,6 @@
 // `npm run screenshots` writes build/screenshots/<screen>/<state>-<color scheme>-<width>.png.
 import { openScreen, screens } from "./screens";
+import { testEachScreen } from "./support/screenTests";
 import { test } from "./support/test";
 
 const VIEWPORTS = [
@@ -50,21 +51,20 @@ async function captureTeamStates(phone, { name, hasQuery }) {
     await phone.setControls({ isOffline: false });
 }
 
-for (const screen of screens) {
-    test(`${screen.name} screenshots`, async ({ phone }) => {
-        const isSignedIn = screen.role !== null;
-        if (isSignedIn) {
-            await phone.signInToDemoTeam(screen.role);
-        }
+testEachScreen("screenshots", async (phone, screen) => {
+    await openScreen(phone, screen);
+    await captureState(phone, screen.name, "data");
+    if (await phone.callPreview("isSignedIn")) {
+        await captureTeamStates(phone, screen);
+    }
+});
+
+test("empty screenshots", async ({ phone }) => {
+    test.slow();
+    await phone.signIn();
+    for (const screen of screens.filter(({ hasEmptyState }) => hasEmptyState)) {
+        await phone.restartScreens();
         await openScreen(phone, screen);
-        await captureState(phone, screen.name, "data");
-        if (isSignedIn) {
-            await captureTeamStates(phone, screen);
-        }
-        if (screen.hasEmptyState) {
-            await phone.signIn();
-            await openScreen(phone, screen);
-            await captureState(phone, screen.name, "empty");
-        }
-    });
-}
+        await captureState(phone, screen.name, "empty");
+    }
+});

@@ -21,20 +21,21 @@ const REJECTED_MUTATION = {
 
 async function storeRejectedMutation(phone) {
     const { id, entity, action, changedFields, error } = REJECTED_MUTATION;
+    await phone.signIn();
     await phone.callPreview(
         "executeSql",
         `INSERT INTO mutations (id, entity, entityId, action, changedFields, localFields, error)
         VALUES ('${id}', '${entity}', 'order-1', '${action}',
             '${JSON.stringify(changedFields)}', '{}', '${JSON.stringify(error)}')`,
     );
-    await phone.callPreview("resetQueries");
+    await phone.callPreview("openRoute", { name: "RejectedEdits" });
     await phone.getText(error.message).waitFor();
 }
 
 export const foundationScreens = [
     {
         name: "rejected-edits",
-        route: "RejectedEdits",
+        role: null,
         prepare: storeRejectedMutation,
         hasQuery: true,
     },

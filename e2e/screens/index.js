@@ -10,11 +10,12 @@ import { teamScreens } from "./teams";
 /**
  * @typedef {object} Screen A screen or sheet that the screenshots and the screen checks visit.
  * @property {string} name
- * @property {string | null} [role] The demo team's login: "owner" by default, null for signed out.
+ * @property {string | null} [role] The demo team's login: "owner" by default, or null for a new, signed-out phone.
  * @property {string} [route]
  * @property {object} [params]
  * @property {string} [paramsQuery] SQL whose first row is added to `params`.
- * @property {Function} [prepare] Receives the phone after `route` has opened.
+ * @property {Function} [prepare] Receives the phone after `route` has opened. It must not change the demo team.
+ * @property {string} [finalRoute] The route that `prepare` leads to.
  * @property {boolean} [hasEmptyState] Whether to capture it for a new team too.
  * @property {boolean} [hasQuery] Whether it has loading and failed states.
  */

@@ -60,6 +60,7 @@ export const orderScreens = [
     { name: "drop-details", route: "Drops", prepare: expandDrop },
     {
         name: "drop-orders",
+        finalRoute: "OrderList",
         route: "Drops",
         async prepare(phone) {
             await expandDrop(phone);

@@ -31,6 +31,7 @@ export const salesScreens = [
     },
     {
         name: "product-merge",
+        finalRoute: "MergeProduct",
         ...product,
         async prepare(phone) {
             await phone.pressButton("More actions");
@@ -56,6 +57,7 @@ export const salesScreens = [
         hasQuery: true,
         hasEmptyState: true,
     },
+    { name: "sale-product", route: "SaleProduct" },
     { name: "log-sale-blank", route: "LogSale" },
     {
         name: "log-sale-filled",
@@ -90,6 +92,7 @@ export const salesScreens = [
     { name: "fee-rules", route: "FeeRules" },
     {
         name: "fee-rule-form",
+        finalRoute: "FeeRuleForm",
         route: "FeeRules",
         prepare: phone => phone.pressButton(/^eBay/),
     },

@@ -2,6 +2,18 @@ import { TEST_LOGINS } from "../../dev/testLogins";
 import { apiPort } from "./instance";
 import { createAccount, createEmailAddress, devClient } from "./server";
 
+function collectUncaughtErrors(page) {
+    const uncaughtErrors = [];
+    page.on("pageerror", error => uncaughtErrors.push(error.stack));
+    page.on("console", message => {
+        // The preview only logs text outside a Text element; on a phone it is an exception.
+        if (message.text().startsWith("Unexpected text node")) {
+            uncaughtErrors.push(message.text());
+        }
+    });
+    return uncaughtErrors;
+}
+
 /** Opens the preview in `page`, and returns the actions that specs share. */
 export async function openPhone(page) {
     const callPreview = (method, argument) =>
@@ -25,9 +37,11 @@ export async function openPhone(page) {
         page.getByText(text, { exact: true }).filter({ visible: true });
     const getButton = name => page.getByRole("button", { name, exact: true });
 
+    const uncaughtErrors = collectUncaughtErrors(page);
     await page.goto(`/dev/?apiPort=${apiPort}`);
     return {
         page,
+        uncaughtErrors,
         callPreview,
         waitForSync,
         signIn,
@@ -42,6 +56,11 @@ export async function openPhone(page) {
         async signInToDemoTeam(role = "owner") {
             await devClient.post("/demo-team");
             return signIn({ email: TEST_LOGINS[role] });
+        },
+
+        async restartScreens() {
+            await callPreview("mountApp");
+            await waitForSync();
         },
 
         async openMenuEntry(name) {
