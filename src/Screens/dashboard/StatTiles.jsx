@@ -2,7 +2,7 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Truck from "lucide-react-native/icons/truck";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "../../Components/AppText";
 import Card from "../../Components/Card";
 import IconTile from "../../Components/IconTile";
@@ -13,23 +13,31 @@ import { getMonth } from "../../Domain/dates";
 import { formatNumber } from "../../Domain/text";
 import { openRoute } from "../../Routes/navigation";
 
-const StatTile = ({ icon, tone, count, label, onPress }) => (
-    <Card style={styles.card}>
-        <Touchable
-            aria-label={`${count} ${label}`}
-            onPress={onPress}
-            style={styles.tile}
-        >
-            <IconTile icon={icon} tone={tone} size={36} />
-            <View style={styles.texts}>
-                <AppText variant="title">{formatNumber(count)}</AppText>
-                <AppText variant="micro" color="textSecondary">
-                    {label}
-                </AppText>
-            </View>
-        </Touchable>
-    </Card>
-);
+// On a narrower screen the icon would leave no room for "cancellations".
+const MIN_ICON_SCREEN_WIDTH = 350;
+
+const StatTile = ({ icon, tone, count, label, onPress }) => {
+    const { width, fontScale } = useWindowDimensions();
+    return (
+        <Card style={styles.card}>
+            <Touchable
+                aria-label={`${count} ${label}`}
+                onPress={onPress}
+                style={styles.tile}
+            >
+                {width / fontScale >= MIN_ICON_SCREEN_WIDTH && (
+                    <IconTile icon={icon} tone={tone} size={36} />
+                )}
+                <View style={styles.texts}>
+                    <AppText variant="title">{formatNumber(count)}</AppText>
+                    <AppText variant="micro" color="textSecondary">
+                        {label}
+                    </AppText>
+                </View>
+            </Touchable>
+        </Card>
+    );
+};
 
 const StatTiles = ({ dashboard }) => {
     const { today } = useCalendar();
