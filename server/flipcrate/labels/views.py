@@ -96,5 +96,5 @@ class LabelPdfView(TeamView):
         return HttpResponse(
             read_label_pdf(member=request.member, label_id=label_id),
             content_type="application/pdf",
-            headers={"Cache-Control": "no-store", "Content-Disposition": "attachment"},
+            headers={"Content-Disposition": "attachment"},
         )

@@ -2,7 +2,6 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.urls import reverse
-from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_http_methods
 from drf_spectacular.utils import extend_schema
@@ -77,7 +76,6 @@ class CompleteInboxFlowView(OwnerView):
 
 # Microsoft posts the form from its own origin; `state` protects against forgery.
 @csrf_exempt
-@never_cache
 @require_http_methods(["GET", "POST"])
 def handle_callback(request: HttpRequest, provider: str) -> HttpResponse:
     """Receive the provider's answer in the browser, and return to the app, which reports errors."""
