@@ -27,6 +27,8 @@ testEachScreen("is masked and accessible", async (phone, screen) => {
     await phone.callPreview("setPreferences", { isMasked: true });
 
     await openScreen(phone, screen);
+    // A field shows its value while the user types in it.
+    await phone.page.evaluate(() => document.activeElement.blur());
 
     // Sign-in shows only the address that the user has just typed.
     if (await phone.callPreview("isSignedIn")) {

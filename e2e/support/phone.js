@@ -59,6 +59,7 @@ export async function openPhone(page) {
         },
 
         async restartScreens() {
+            await callPreview("showBarcode", "");
             await callPreview("mountApp");
             await waitForSync();
         },
