@@ -35,7 +35,7 @@ export function parseTypedAmount(text) {
         return { error: "Enter 0 or more." };
     }
     if (/^\d*\.\d{3,}$/.test(digits)) {
-        return { error: "Use at most two decimals, like 1200 or 1.20." };
+        return { error: "Use at most two decimals, and no dot for thousands." };
     }
     const pattern = AMOUNT_PATTERNS.find(candidate => candidate.test(digits));
     if (!pattern) {
