@@ -46,6 +46,7 @@ export default [
     "CREATE INDEX ordersByTotal ON orders (total)",
     "CREATE INDEX ordersToReview ON orders (orderedAt, id) WHERE needsReview",
     "CREATE INDEX ordersNewlyCanceled ON orders (canceledAt) WHERE hasNewCancellation",
+    "CREATE INDEX ordersNewlyCanceledByDate ON orders (orderedAt, id) WHERE hasNewCancellation",
 
     `CREATE TABLE orderItems (
         id TEXT PRIMARY KEY,

@@ -33,6 +33,7 @@ export default [
     `CREATE INDEX packagesByPhase
         ON packages (direction, phase, sortKey, id, lastActivityAt, placeId)`,
     "CREATE INDEX packagesByTrackingNumber ON packages (trackingNumber)",
+    "CREATE INDEX packagesUnnumbered ON packages (direction, phase, lastActivityAt) WHERE trackingNumber = ''",
     "CREATE INDEX packagesBySale ON packages (saleId) WHERE saleId IS NOT NULL",
     ...buildOrderLinkTable({
         table: "packageOrders",
