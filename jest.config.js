@@ -8,6 +8,8 @@ const sharedOptions = {
 module.exports = {
     // The first screen test of a run may have to transform React Native.
     testTimeout: 120_000,
+    // Each screen test file loads the whole app, and a worker never frees it.
+    workerIdleMemoryLimit: "1GB",
     projects: [
         {
             ...sharedOptions,
