@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from flipcrate.alerts.models import Alert, Reminder
 from flipcrate.alerts.selectors import select_member_alerts
@@ -22,7 +22,7 @@ class AlertEntity(Entity[Alert]):
     access = grant_managers(AlertSerializer, (Action.UPDATE,))
 
     def get_queryset(self, member: Member) -> QuerySet[Alert]:
-        return select_member_alerts(member)
+        return select_member_alerts(member).annotate(is_read=Q(reader_ids__contains=[member.id]))
 
     def update_row(self, *, member: Member, row: Alert, fields: dict[str, Any]) -> None:
         if "is_read" in fields:

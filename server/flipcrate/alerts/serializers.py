@@ -8,13 +8,8 @@ from flipcrate.sync.serializers import SyncedSerializer
 from flipcrate.teams.models import Member
 
 
-class IsReadField(serializers.BooleanField):
-    def get_attribute(self, instance: Alert) -> bool:
-        return self.context["member"].id in instance.reader_ids
-
-
 class AlertSerializer(SyncedSerializer):
-    is_read = IsReadField()
+    is_read = serializers.BooleanField()
 
     class Meta:
         model = Alert

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -35,6 +36,12 @@ class ErrorSerializer(serializers.Serializer):
             "message": serializers.CharField(),
             "fields": serializers.DictField(child=serializers.CharField()),
         }
+
+
+@cache
+def get_output_serializer(serializer_class: type[serializers.Serializer]) -> serializers.Serializer:
+    """Return a shared instance for `to_representation`: building fields is the slow part."""
+    return serializer_class()
 
 
 def validate_input(

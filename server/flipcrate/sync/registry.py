@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db import models
 from rest_framework.serializers import Serializer
 
+from flipcrate.api.serializers import get_output_serializer
 from flipcrate.sync.models import SyncedModel
 from flipcrate.teams.models import MANAGER_ROLES, Member
 
@@ -65,7 +66,7 @@ class Entity(Generic[Row]):
         """Return the JSON of those `row_ids` that exist and that `member` may see, by ID."""
         if member.role not in self.access:
             return {}
-        serializer = self.access[member.role].serializer_class(context={"member": member})
+        serializer = get_output_serializer(self.access[member.role].serializer_class)
         rows = self.get_queryset(member).filter(id__in=row_ids)
         return {row.id: serializer.to_representation(row) for row in rows}
 

@@ -1,7 +1,7 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 
-from flipcrate.api.serializers import validate_input
+from flipcrate.api.serializers import get_output_serializer, validate_input
 from flipcrate.api.views import TeamRequest, TeamView
 from flipcrate.sync.mutations import Mutation
 from flipcrate.sync.protocol import (
@@ -23,7 +23,7 @@ class SyncView(TeamView):
         """Pull one page of the rows changed since a cursor."""
         query = validate_input(PullQuerySerializer, request.query_params)
         page = pull_page(member=request.member, cursor=query["since"])
-        return Response(PageSerializer(page).data)
+        return Response(get_output_serializer(PageSerializer).to_representation(page))
 
     @extend_schema(request=PushSerializer, responses=PushResultSerializer)
     def post(self, request: TeamRequest) -> Response:
