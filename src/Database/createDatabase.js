@@ -14,8 +14,20 @@ export function createTaskQueue() {
  */
 export function createDatabase(connection) {
     const enqueueTask = createTaskQueue();
-    const execute = (sql, parameters = []) =>
-        connection.execute(sql, parameters);
+    let isDeleted = false;
+
+    function execute(sql, parameters = []) {
+        // A query or a sync can still be under way when its membership ends.
+        if (isDeleted) {
+            throw new Error("execute was called after deleteFile");
+        }
+        return connection.execute(sql, parameters);
+    }
+
+    async function deleteFile() {
+        await connection.deleteFile();
+        isDeleted = true;
+    }
 
     async function runTransaction(callback) {
         // Each function in `commitHooks` runs once, before the commit.
@@ -38,6 +50,6 @@ export function createDatabase(connection) {
         execute: (sql, parameters) =>
             enqueueTask(() => execute(sql, parameters)),
         runTransaction: callback => enqueueTask(() => runTransaction(callback)),
-        deleteFile: () => enqueueTask(connection.deleteFile),
+        deleteFile: () => enqueueTask(deleteFile),
     };
 }
