@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useWindowDimensions } from "react-native";
 import { useRole } from "../Config/team";
+import { MIN_TOUCH_SIZE } from "../Config/tokens";
 import { useNotifications } from "../Notifications/hooks";
 import { useSessionStore } from "../stores/sessionStore";
 import { useSyncTriggers } from "../Sync/useSyncTriggers";
@@ -16,15 +18,11 @@ const Tab = createBottomTabNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false };
 
+const MAX_DRAWER_WIDTH = 312;
+
 const DRAWER_OPTIONS = {
     ...SCREEN_OPTIONS,
     drawerType: "front",
-    drawerStyle: {
-        width: 312,
-        maxWidth: "86%",
-        borderTopRightRadius: 0,
-        borderBottomRightRadius: 0,
-    },
     // A swipe from the edge means "back" on both platforms.
     swipeEdgeWidth: 0,
 };
@@ -69,6 +67,7 @@ const ManagerStack = () => {
 
 const TeamNavigator = () => {
     const role = useRole();
+    const { width } = useWindowDimensions();
     useSyncTriggers();
 
     if (role === "packer") {
@@ -81,10 +80,16 @@ const TeamNavigator = () => {
             </Stack.Navigator>
         );
     }
+    const drawerStyle = {
+        // Leaves a strip of the screen to tap for closing.
+        width: Math.min(MAX_DRAWER_WIDTH, width - MIN_TOUCH_SIZE),
+        borderTopRightRadius: 0,
+        borderBottomRightRadius: 0,
+    };
     return (
         <Drawer.Navigator
             drawerContent={renderDrawerMenu}
-            screenOptions={DRAWER_OPTIONS}
+            screenOptions={{ ...DRAWER_OPTIONS, drawerStyle }}
         >
             <Drawer.Screen name="Main" component={ManagerStack} />
         </Drawer.Navigator>
